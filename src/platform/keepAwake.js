@@ -1,0 +1,8 @@
+// Prevents the screen from locking.
+
+export function createKeepAwake ({ loadKeepAwake }) {
+  return {
+    activate: () => loadKeepAwake().activateKeepAwake(),
+    deactivate: () => loadKeepAwake().deactivateKeepAwake()
+  }
+}
