@@ -1,0 +1,2 @@
+// editor: replace this skeleton.
+export const ToolLayoutSection = () => null

@@ -1,0 +1,2 @@
+// recorder: replace this skeleton.
+export const TakeRecoveryDialog = () => null

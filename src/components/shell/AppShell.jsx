@@ -1,0 +1,2 @@
+// design: replace this skeleton.
+export const AppShell = () => null

@@ -1,0 +1,16 @@
+import account from './en/account.js'
+import common from './en/common.js'
+import editor from './en/editor.js'
+import effects from './en/effects.js'
+import home from './en/home.js'
+import layers from './en/layers.js'
+import map from './en/map.js'
+import player from './en/player.js'
+import project from './en/project.js'
+import recorder from './en/recorder.js'
+import settings from './en/settings.js'
+import store from './en/store.js'
+import sync from './en/sync.js'
+import transfer from './en/transfer.js'
+
+export default { account, common, editor, effects, home, layers, map, player, project, recorder, settings, store, sync, transfer }

@@ -1,0 +1,16 @@
+import account from './ja/account.js'
+import common from './ja/common.js'
+import editor from './ja/editor.js'
+import effects from './ja/effects.js'
+import home from './ja/home.js'
+import layers from './ja/layers.js'
+import map from './ja/map.js'
+import player from './ja/player.js'
+import project from './ja/project.js'
+import recorder from './ja/recorder.js'
+import settings from './ja/settings.js'
+import store from './ja/store.js'
+import sync from './ja/sync.js'
+import transfer from './ja/transfer.js'
+
+export default { account, common, editor, effects, home, layers, map, player, project, recorder, settings, store, sync, transfer }

@@ -1,0 +1,2 @@
+// player: replace this skeleton.
+export default {}

@@ -1,0 +1,2 @@
+// billing: replace this skeleton.
+export default {}

@@ -1,0 +1,2 @@
+// transfer: replace this skeleton.
+export default {}

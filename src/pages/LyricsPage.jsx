@@ -1,0 +1,2 @@
+// map: replace this skeleton.
+export const LyricsPage = () => null

@@ -1,0 +1,2 @@
+// lead: replace this skeleton.
+export const RecentlyDeletedPage = () => null

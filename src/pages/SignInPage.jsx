@@ -1,0 +1,2 @@
+// account: replace this skeleton.
+export const SignInPage = () => null

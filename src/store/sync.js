@@ -1,0 +1,3 @@
+// sync: replace this skeleton.
+export const syncReducer = (state = {}) => state
+export const selectMemberCount = () => 0

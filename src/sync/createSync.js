@@ -1,0 +1,2 @@
+// sync: replace this skeleton.
+export const createSync = () => ({ start () {} })

@@ -1,0 +1,6 @@
+// sync: replace this skeleton.
+export const createOpQueue = () => ({
+  prepareCommit: async () => ({ records: {}, confirm () {} }),
+  listFilePaths: () => [],
+  hasPendingOps: () => false
+})
