@@ -1,2 +1,6 @@
-// editor: replace this skeleton.
-export default {}
+export default {
+  errors: {
+    audioMissing: 'このクリップの音声がこの端末にありません。',
+    audioDamaged: 'このクリップの音声ファイルが壊れているため、読み込めません。'
+  }
+}
