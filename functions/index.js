@@ -1,0 +1,55 @@
+// The deployed entry point: passes the real dependencies and the configuration to the functions.
+
+import { initializeApp } from 'firebase-admin/app'
+import { getAuth } from 'firebase-admin/auth'
+import { getFirestore } from 'firebase-admin/firestore'
+import { defineSecret, defineString } from 'firebase-functions/params'
+import { createTransport } from 'nodemailer'
+import { createFunctions } from './src/createFunctions.js'
+import { getCallerAddress } from './src/getCallerAddress.js'
+
+const parameters = {
+  mailFrom: defineString('MAIL_FROM', { description: 'Sender of sign-in mail, such as: Riff Atlas <sign-in@example.com>' }),
+  inviteBaseUrl: defineString('INVITE_BASE_URL', { description: 'Public URL of the invite function, ending in /invite' }),
+  mediaEndpoint: defineString('MEDIA_ENDPOINT', { description: 'URL of the S3-compatible server' }),
+  mediaBucket: defineString('MEDIA_BUCKET'),
+  mediaRegion: defineString('MEDIA_REGION')
+}
+
+const secrets = {
+  hashKey: defineSecret('HASH_KEY'),
+  smtpUrl: defineSecret('SMTP_URL'),
+  mediaAccessKeyId: defineSecret('MEDIA_ACCESS_KEY_ID'),
+  mediaSecretAccessKey: defineSecret('MEDIA_SECRET_ACCESS_KEY')
+}
+
+function createDependencies () {
+  const app = initializeApp()
+  const config = {
+    hashKey: secrets.hashKey.value(),
+    mailFrom: parameters.mailFrom.value(),
+    inviteBaseUrl: parameters.inviteBaseUrl.value(),
+    media: {
+      endpoint: parameters.mediaEndpoint.value(),
+      bucket: parameters.mediaBucket.value(),
+      region: parameters.mediaRegion.value(),
+      accessKeyId: secrets.mediaAccessKeyId.value(),
+      secretAccessKey: secrets.mediaSecretAccessKey.value()
+    }
+  }
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    mailer: createTransport(secrets.smtpUrl.value()),
+    config,
+    now: Date.now
+  }
+}
+
+export const {
+  requestCode, verifyCode, deleteAccount,
+  createInvite, getInvite, revokeInvite, previewInvite, joinProject, invite, removeMember, leaveProject,
+  createProject, pushOps, pullOps, deleteProject,
+  createMediaUpload, confirmMediaUpload, createMediaDownload, removeMedia,
+  verifyPurchase
+} = createFunctions({ createDependencies, getCallerAddress, secrets: Object.values(secrets) })

@@ -1,0 +1,9 @@
+// Every callable function by name. A handler is { schema, handle, requiresSignIn?, rateLimit?, runtimeOptions? }.
+
+import { signInHandlers } from './account/signInHandlers.js'
+import { purchaseHandlers } from './purchases/handlers.js'
+import { syncHandlers } from './sync/handlers.js'
+
+const handlers = { ...signInHandlers, ...syncHandlers, ...purchaseHandlers }
+
+export const handlerTable = Object.fromEntries(Object.entries(handlers).map(([name, handler]) => [name, { ...handler, name }]))

@@ -1,0 +1,3 @@
+// billing: replace this file, keeping the export name.
+
+export const purchaseHandlers = {}

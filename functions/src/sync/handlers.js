@@ -1,0 +1,3 @@
+// sync: replace this file, keeping the export name.
+
+export const syncHandlers = {}
