@@ -1,0 +1,27 @@
+// Latest change wins, per field group. An entity keeps, for each group, the version of the op that
+// last wrote it: `{ opId, clientId, timestamp, seq }`.
+
+import { listFieldGroups, pickFields } from '../../../shared/syncProtocol.js'
+
+/** Whether the op's author knew the version when making the op, so that the two do not conflict. */
+export const hasSeenVersion = (op, version) =>
+  version === undefined || version.clientId === op.clientId || version.seq <= op.baseSeq
+
+/** Timestamps decide only between concurrent changes, so a slow clock can still overwrite what it has seen. */
+export function supersedesVersion (op, version) {
+  if (hasSeenVersion(op, version)) return true
+  return op.timestamp === version.timestamp ? op.id > version.opId : op.timestamp > version.timestamp
+}
+
+/** Returns the entity with the groups of `fields` that supersede its own. */
+export function mergeFields ({ entity, op, fields, seq }) {
+  const value = { ...entity.value }
+  const versions = { ...entity.versions }
+  for (const group of listFieldGroups(entity.entityType, Object.keys(fields))) {
+    const version = versions[group.name]
+    if (!supersedesVersion(op, version)) continue
+    Object.assign(value, pickFields(fields, group.fields))
+    versions[group.name] = { opId: op.id, clientId: op.clientId, timestamp: Math.max(op.timestamp, version?.timestamp ?? 0), seq }
+  }
+  return { ...entity, value, versions }
+}
