@@ -7,6 +7,8 @@ import { defineSecret, defineString } from 'firebase-functions/params'
 import { createTransport } from 'nodemailer'
 import { createFunctions } from './src/createFunctions.js'
 import { getCallerAddress } from './src/getCallerAddress.js'
+import { createObjectStorage } from './src/sync/createObjectStorage.js'
+import { readStoredAudio } from './src/sync/mediaDocuments.js'
 
 const parameters = {
   mailFrom: defineString('MAIL_FROM', { description: 'Sender of sign-in mail, such as: Riff Atlas <sign-in@example.com>' }),
@@ -41,6 +43,8 @@ function createDependencies () {
     firestore: getFirestore(app),
     auth: getAuth(app),
     mailer: createTransport(secrets.smtpUrl.value()),
+    objectStorage: createObjectStorage(config.media),
+    readStoredAudio,
     config,
     now: Date.now
   }
@@ -49,7 +53,7 @@ function createDependencies () {
 export const {
   requestCode, verifyCode, deleteAccount,
   createInvite, getInvite, revokeInvite, previewInvite, joinProject, invite, removeMember, leaveProject,
-  createProject, pushOps, pullOps, deleteProject,
+  createProject, listProjects, pushOps, pullOps, deleteProject,
   createMediaUpload, confirmMediaUpload, createMediaDownload, removeMedia,
   verifyPurchase
 } = createFunctions({ createDependencies, getCallerAddress, secrets: Object.values(secrets) })

@@ -1,8 +1,13 @@
 // The functions' dependencies for the emulator and for tests that call handlers in-process.
 
+import { createObjectStorage } from '@riffatlas/functions/src/sync/createObjectStorage.js'
+import { readStoredAudio } from '@riffatlas/functions/src/sync/mediaDocuments.js'
 import { getAuth } from 'firebase-admin/auth'
 import { getFirestore } from 'firebase-admin/firestore'
 import { createTransport } from 'nodemailer'
+
+// Without a media server the phones use the fake MediaStore, whose files the functions cannot see.
+const acceptAllAudio = async () => () => true
 
 export function createDevDependencies ({ app, backend }) {
   const config = {
@@ -15,6 +20,8 @@ export function createDevDependencies ({ app, backend }) {
     firestore: getFirestore(app),
     auth: getAuth(app),
     mailer: createTransport({ host: '127.0.0.1', port: backend.smtpPort }),
+    objectStorage: backend.media && createObjectStorage(backend.media),
+    readStoredAudio: backend.media ? readStoredAudio : acceptAllAudio,
     config,
     now: Date.now
   }
