@@ -1,0 +1,1 @@
+export const pickFields = (object, fields) => Object.fromEntries(fields.map((field) => [field, object[field]]))
