@@ -1,0 +1,35 @@
+// The fake counterpart of src/platform/nativeModules.js, for one launch of the app. It runs in
+// Node and in the browser: `host` and `hostModules` supply everything that differs between them.
+import { createFakeAudioInput } from './audioInput.js'
+import { createFakeBase64 } from './fakeBase64.js'
+import {
+  createFakeClipboard, createFakeDeviceInfo, createFakeHapticFeedback, createFakeKeepAwake, createFakeLocalize, createFakeNetInfo
+} from './fakeDeviceLibraries.js'
+import { createFakeFileSystem } from './fakeFileSystem.js'
+import { createFakePermissions } from './fakePermissions.js'
+import { createFakeAppState, createFakeBackHandler, createFakeLinking } from './fakeReactNativeModules.js'
+
+export function createFakeModules ({ deviceState, host, hostModules }) {
+  function createLoader (createFake) {
+    let fake
+    return () => (fake ??= createFake({ deviceState, host, ...hostModules }))
+  }
+
+  return {
+    os: deviceState.get().os,
+    loadAppState: createLoader(createFakeAppState),
+    loadAsyncStorage: createLoader(({ asyncStorage }) => ({ createAsyncStorage: () => asyncStorage })),
+    loadAudioApi: createLoader(createFakeAudioInput),
+    loadBackHandler: createLoader(createFakeBackHandler),
+    loadBase64: createLoader(createFakeBase64),
+    loadClipboard: createLoader(createFakeClipboard),
+    loadDeviceInfo: createLoader(createFakeDeviceInfo),
+    loadFileSystem: createLoader(createFakeFileSystem),
+    loadHapticFeedback: createLoader(createFakeHapticFeedback),
+    loadKeepAwake: createLoader(createFakeKeepAwake),
+    loadLinking: createLoader(createFakeLinking),
+    loadLocalize: createLoader(createFakeLocalize),
+    loadNetInfo: createLoader(createFakeNetInfo),
+    loadPermissions: createLoader(createFakePermissions)
+  }
+}

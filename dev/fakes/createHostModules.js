@@ -1,0 +1,16 @@
+// The parts of the fakes that need Node. Each module has string constants and async methods
+// with JSON arguments and results, so that the preview can call it over HTTP.
+import { join } from 'node:path'
+
+import { createDeviceDirectories } from './devicePaths.js'
+import { createFileSystemHost } from './fileSystemHost.js'
+import { createKeyValueHost } from './keyValueHost.js'
+
+export function createHostModules ({ deviceDirectory, deviceState }) {
+  createDeviceDirectories(deviceDirectory)
+  return {
+    asyncStorage: createKeyValueHost({ path: join(deviceDirectory, 'asyncStorage.jsonl'), deviceState }),
+    fileSystem: createFileSystemHost({ deviceDirectory, deviceState }),
+    keychain: createKeyValueHost({ path: join(deviceDirectory, 'keychain.jsonl'), deviceState })
+  }
+}

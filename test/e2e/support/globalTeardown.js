@@ -1,0 +1,3 @@
+export default async function tearDownPreviewServer () {
+  await globalThis.previewServer.stop()
+}
