@@ -1,0 +1,61 @@
+// The graph between a timeline's chunks and a destination, identical in playback and offline rendering.
+// It creates a track's nodes at that track's first chunk, and one reverb that all tracks share.
+
+import { getRoomImpulse } from '#src/audio/roomImpulse.js'
+import { createTrackGraph } from './trackGraph.js'
+
+export function createMixer ({ audioOutput, context, destination, timeline }) {
+  const graphsByTrackId = new Map()
+  let { tracks, masterGain } = timeline
+  let reverb = null
+
+  function getReverbInput () {
+    if (reverb === null) {
+      const convolver = audioOutput.createConvolver({ context, channelData: getRoomImpulse() })
+      convolver.connect(destination)
+      reverb = { convolver, silence: audioOutput.startSilence({ context, destination: convolver }) }
+    }
+    return reverb.convolver
+  }
+
+  function getTrackInput ({ trackId, channels }) {
+    if (!graphsByTrackId.has(trackId)) {
+      const track = tracks[trackId]
+      graphsByTrackId.set(trackId, createTrackGraph({ audioOutput, context, destination, getReverbInput, track, masterGain, channels }))
+    }
+    return graphsByTrackId.get(trackId).input
+  }
+
+  // A chunk is a slice of a region. contextOffset is the context frame at which the timeline's frame 0 sounds.
+  function startChunk ({ chunk, buffer, contextOffset }) {
+    let input = getTrackInput(chunk)
+    if (chunk.gain !== 1) {
+      const regionGain = audioOutput.createGain({ context, gain: chunk.gain })
+      regionGain.connect(input)
+      input = regionGain
+    }
+    return audioOutput.startBuffer({ context, buffer, destination: input, startFrame: chunk.startFrame + contextOffset })
+  }
+
+  function updateTracks (nextTimeline) {
+    tracks = nextTimeline.tracks
+    masterGain = nextTimeline.masterGain
+    for (const [trackId, graph] of graphsByTrackId) graph.update({ track: tracks[trackId], masterGain })
+  }
+
+  function removeTracksExcept (trackIds) {
+    for (const [trackId, graph] of graphsByTrackId) {
+      if (trackIds.has(trackId)) continue
+      graph.dispose()
+      graphsByTrackId.delete(trackId)
+    }
+  }
+
+  function dispose () {
+    removeTracksExcept(new Set())
+    reverb?.silence.stop()
+    reverb?.convolver.disconnect()
+  }
+
+  return { startChunk, updateTracks, removeTracksExcept, dispose }
+}
