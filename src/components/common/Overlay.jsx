@@ -13,7 +13,7 @@ import { MOVEMENT_DURATION_MS, movementTiming } from '#src/styles/motion.js'
 // `renderSurface` receives `progress` (a shared value from 0, hidden, to 1, shown) and the retained `content`.
 function MountedOverlay ({ isVisible, setIsMounted, onDismiss, content, renderSurface }) {
   const theme = usePageTheme()
-  const { registerOverlay } = useShell()
+  const { registerOverlay } = useShell().layout
   const progress = useSharedValue(0)
   const lastContentRef = useRef(content)
   useBackHandler(() => onDismiss?.(), isVisible, backPriorities.overlay)

@@ -9,7 +9,7 @@ import { useShell } from '#src/hooks/useShell.js'
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
 function Footer ({ paddingBottom, children }) {
-  const { setFooterHeight } = useShell()
+  const { setFooterHeight } = useShell().layout
   useEffect(() => () => setFooterHeight(0), [setFooterHeight])
 
   return <View style={{ paddingBottom }} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{children}</View>

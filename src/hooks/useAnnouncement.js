@@ -1,0 +1,10 @@
+// Has a screen reader speak `message` when it appears or changes. iOS has no live regions.
+
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
+export function useAnnouncement (message) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+}

@@ -1,0 +1,9 @@
+// Gives components the services that the app was composed from.
+
+import { createContext, useContext } from 'react'
+
+export const ServicesContext = createContext(null)
+
+export function useServices () {
+  return useContext(ServicesContext)
+}
