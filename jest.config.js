@@ -8,6 +8,8 @@ const ES_MODULE_PACKAGES = [
 const REACT_NATIVE_PACKAGES = [
   'react-native[^/]*', '@react-native[^/]*', '@reduxjs', 'immer', 'lucide-react-native', 'react-redux', 'react-router-native'
 ]
+// Slow to load, and unused by most tests.
+const LAZY_MODULES = ['firebase/app', 'firebase/auth', 'firebase/firestore/lite', 'firebase/functions']
 const COMMON_JS_PLUGIN = './test/support/jest/babelPluginCommonJs.cjs'
 
 const ignorePackagesExcept = (packageNames) => [`/node_modules/(?!(${packageNames.join('|')})/)`]
@@ -26,7 +28,11 @@ const createNodeProject = (name, options) => ({
   transform: {
     '\\.m?js$': ['babel-jest', {
       configFile: false,
-      plugins: [COMMON_JS_PLUGIN, '@babel/plugin-transform-export-namespace-from', '@babel/plugin-transform-modules-commonjs']
+      plugins: [
+        COMMON_JS_PLUGIN,
+        '@babel/plugin-transform-export-namespace-from',
+        ['@babel/plugin-transform-modules-commonjs', { lazy: LAZY_MODULES }]
+      ]
     }]
   },
   transformIgnorePatterns: ignorePackagesExcept(ES_MODULE_PACKAGES),
@@ -38,7 +44,7 @@ const screenProject = {
   ...commonOptions,
   displayName: 'integration',
   testMatch: ['<rootDir>/test/integration/**/*.test.jsx'],
-  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native', 'node'] },
   resolver: 'react-native-reanimated/jest/resolver.js',
   transform: { '\\.(m?js|jsx|ts|tsx)$': ['babel-jest', { plugins: [COMMON_JS_PLUGIN] }], ...reactNativePreset.transform },
   transformIgnorePatterns: ignorePackagesExcept([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),

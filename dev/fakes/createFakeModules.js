@@ -1,11 +1,12 @@
 // The fake counterpart of src/platform/nativeModules.js, for one launch of the app. It runs in
 // Node and in the browser: `host` and `hostModules` supply everything that differs between them.
-import { createFakeAudioInput } from './audioInput.js'
+import { createFakeAudioApi } from './fakeAudioApi.js'
 import { createFakeBase64 } from './fakeBase64.js'
 import {
   createFakeClipboard, createFakeDeviceInfo, createFakeHapticFeedback, createFakeKeepAwake, createFakeLocalize, createFakeNetInfo
 } from './fakeDeviceLibraries.js'
 import { createFakeFileSystem } from './fakeFileSystem.js'
+import { createFakeFirebase } from './fakeFirebase.js'
 import { createFakePermissions } from './fakePermissions.js'
 import { createFakeAppState, createFakeBackHandler, createFakeLinking } from './fakeReactNativeModules.js'
 
@@ -19,17 +20,19 @@ export function createFakeModules ({ deviceState, host, hostModules }) {
     os: deviceState.get().os,
     loadAppState: createLoader(createFakeAppState),
     loadAsyncStorage: createLoader(({ asyncStorage }) => ({ createAsyncStorage: () => asyncStorage })),
-    loadAudioApi: createLoader(createFakeAudioInput),
+    loadAudioApi: createLoader(createFakeAudioApi),
     loadBackHandler: createLoader(createFakeBackHandler),
     loadBase64: createLoader(createFakeBase64),
     loadClipboard: createLoader(createFakeClipboard),
     loadDeviceInfo: createLoader(createFakeDeviceInfo),
     loadFileSystem: createLoader(createFakeFileSystem),
+    loadFirebase: createLoader(createFakeFirebase),
     loadHapticFeedback: createLoader(createFakeHapticFeedback),
     loadKeepAwake: createLoader(createFakeKeepAwake),
     loadLinking: createLoader(createFakeLinking),
     loadLocalize: createLoader(createFakeLocalize),
     loadNetInfo: createLoader(createFakeNetInfo),
-    loadPermissions: createLoader(createFakePermissions)
+    loadPermissions: createLoader(createFakePermissions),
+    loadSensitiveInfo: () => hostModules.sensitiveInfo
   }
 }

@@ -3,6 +3,7 @@
 import { join } from 'node:path'
 
 import { createDeviceDirectories } from './devicePaths.js'
+import { createFakeSensitiveInfo } from './fakeSensitiveInfo.js'
 import { createFileSystemHost } from './fileSystemHost.js'
 import { createKeyValueHost } from './keyValueHost.js'
 
@@ -11,6 +12,6 @@ export function createHostModules ({ deviceDirectory, deviceState }) {
   return {
     asyncStorage: createKeyValueHost({ path: join(deviceDirectory, 'asyncStorage.jsonl'), deviceState }),
     fileSystem: createFileSystemHost({ deviceDirectory, deviceState }),
-    keychain: createKeyValueHost({ path: join(deviceDirectory, 'keychain.jsonl'), deviceState })
+    sensitiveInfo: createFakeSensitiveInfo({ deviceDirectory })
   }
 }

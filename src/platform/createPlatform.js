@@ -1,28 +1,33 @@
 // One adapter per device capability, over the real native modules or their fakes.
 // Creating an adapter loads no module.
 import { createAppState } from './appState.js'
+import { createAudioOutput } from './audioOutput.js'
 import { createAudioSession } from './audioSession.js'
 import { createBackButton } from './backButton.js'
 import { createClipboard } from './clipboard.js'
 import { createDevice } from './device.js'
 import { createFiles } from './files.js'
+import { createFirebase } from './firebase.js'
 import { createHaptics } from './haptics.js'
 import { createKeepAwake } from './keepAwake.js'
 import { createLinks } from './links.js'
 import { createMicrophone } from './microphone.js'
 import { createNetwork } from './network.js'
 import { createPermissions } from './permissions.js'
+import { createSecureStorage } from './secureStorage.js'
 import { createStorage } from './storage.js'
 
 export function createPlatform (modules) {
   return {
     os: modules.os,
     appState: createAppState(modules),
+    audioOutput: createAudioOutput(modules),
     audioSession: createAudioSession(modules),
     backButton: createBackButton(modules),
     clipboard: createClipboard(modules),
     device: createDevice(modules),
     files: createFiles(modules),
+    firebase: createFirebase({ ...modules, secureStorage: createSecureStorage(modules) }),
     haptics: createHaptics(modules),
     keepAwake: createKeepAwake(modules),
     links: createLinks(modules),

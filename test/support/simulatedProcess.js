@@ -60,7 +60,7 @@ export function createSimulatedProcess ({ deviceState, hostModules, host, clock,
 
   const modules = createFakeModules({
     deviceState: { ...deviceState, subscribe: trackSubscription(deviceState.subscribe), on: trackSubscription(deviceState.on) },
-    host: { ...webAudio, AudioContext, clock: processClock, ...host },
+    host: { ...webAudio, AudioContext, isAudioClockManual: true, clock: processClock, ...host },
     hostModules: Object.fromEntries(Object.entries(hostModules).map(([name, hostModule]) => [name, wrapModule(name, hostModule)]))
   })
 
