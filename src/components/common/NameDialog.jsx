@@ -56,10 +56,10 @@ function NameForm ({ label, initialName = '', placeholder, confirmLabel, onSubmi
   )
 }
 
-export function NameDialog ({ isVisible, title, testID, ...formProps }) {
+export function NameDialog ({ isVisible, title, onCancel, testID, ...formProps }) {
   return (
-    <Dialog isVisible={isVisible} title={title} onDismiss={formProps.onCancel} isScrimDismissable={false} testID={testID}>
-      <NameForm {...formProps} />
+    <Dialog isVisible={isVisible} title={title} onDismiss={onCancel} isScrimDismissable={false} testID={testID}>
+      <NameForm onCancel={onCancel} {...formProps} />
     </Dialog>
   )
 }
