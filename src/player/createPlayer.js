@@ -56,6 +56,7 @@ export function createPlayer ({ platform: { audioOutput }, audioFiles, library }
     handover?.stream.stop({ contextFrame })
     handover = null
     settleStart({ startContextFrame })
+    emitter.emit('change')
   }
 
   function handleError (error) {

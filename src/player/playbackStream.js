@@ -3,7 +3,6 @@
 // Its frames are unrolled: while looping, they keep growing past the timeline's end.
 
 import { wrapLoopFrame } from '#src/audio/loop.js'
-import { getRegionEndFrame } from '#src/audio/timeline.js'
 import { createChunkLoader, isUnavailableAudioError } from './chunkLoader.js'
 import { createMixer } from './mixer.js'
 import { getPlaybackWindow } from './playbackWindow.js'
@@ -65,14 +64,10 @@ export function startPlaybackStream ({
     listeners.onProgress()
   }
 
-  // Progress is reported wherever a region starts or ends, which is where the sounding clips can change.
   function scheduleCallbacks (window) {
     const scheduleAt = (frame, callback) => audioOutput.scheduleCallback({ context: output.context, frame: frame + contextOffset, callback })
-    const boundaryFrames = new Set(window.chunks.flatMap((chunk) => [chunk.startFrame, getRegionEndFrame(chunk)]))
-    boundaryFrames.delete(window.startFrame)
-    boundaryFrames.delete(window.endFrame)
     return [
-      ...[...boundaryFrames].map((frame) => scheduleAt(frame, () => isStopped || listeners.onProgress())),
+      ...window.boundaryFrames.map((frame) => scheduleAt(frame, () => isStopped || listeners.onProgress())),
       scheduleAt(window.endFrame, () => finishWindow(window))
     ]
   }

@@ -1,2 +1,25 @@
-// player: replace this skeleton.
-export default {}
+export default {
+  playChain: 'Play chain',
+  playLayerGroup: 'Play layer group',
+  playClip: 'Play {{name}}',
+  position: 'Playback position',
+  positionValue: '{{position}} of {{duration}}',
+  nextClip: 'Next clip',
+  previousClip: 'Previous clip',
+  noChain: 'No chain yet',
+  noChainHint: 'Drag a handle to another clip',
+  noAudio: 'No audio to play',
+  chainSummary_one: '{{count}} clip',
+  chainSummary_other: '{{count}} clips',
+  chainPosition: 'Chain {{number}} of {{total}}',
+  repeatPosition: '{{number}}/{{total}}×',
+  clip: 'Clip',
+  layers: 'Layers',
+  skippedClips_one: 'Skipped “{{name}}”: its audio is missing, damaged or not downloaded yet.',
+  skippedClips_other: 'Skipped {{count}} clips whose audio is missing, damaged or not downloaded yet.',
+  errors: {
+    noChain: 'There is no chain to play. Drag from a clip’s handle to another clip to make one.',
+    nothingToPlay: 'Nothing to play: the audio is missing, damaged or not downloaded yet.',
+    playbackFailed: 'Playback stopped because audio isn’t available right now. Your clips are safe. Try again.'
+  }
+}

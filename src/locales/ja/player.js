@@ -1,2 +1,23 @@
-// player: replace this skeleton.
-export default {}
+export default {
+  playChain: 'チェーンを再生',
+  playLayerGroup: 'レイヤーグループを再生',
+  playClip: '「{{name}}」を再生',
+  position: '再生位置',
+  positionValue: '{{duration}}中 {{position}}',
+  nextClip: '次のクリップ',
+  previousClip: '前のクリップ',
+  noChain: 'チェーンはまだありません',
+  noChainHint: 'ハンドルを別のクリップへドラッグ',
+  noAudio: '再生できる音声がありません',
+  chainSummary_other: '{{count}}クリップ',
+  chainPosition: 'チェーン {{number}}/{{total}}',
+  repeatPosition: '{{number}}/{{total}}回',
+  clip: 'クリップ',
+  layers: 'レイヤー',
+  skippedClips_other: '「{{name}}」を含む{{count}}件をスキップしました。音声が見つからないか、破損またはダウンロード中です。',
+  errors: {
+    noChain: '再生できるチェーンがありません。クリップのハンドルを別のクリップへドラッグしてつなぎましょう。',
+    nothingToPlay: '再生できません。音声が見つからないか、破損またはダウンロード中です。',
+    playbackFailed: 'オーディオを使用できないため再生を停止しました。クリップは無事です。もう一度お試しください。'
+  }
+}

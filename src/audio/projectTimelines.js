@@ -1,0 +1,136 @@
+// Builds the timelines of a clip, a chain and a layer group. A track's id is its clip's id.
+// Clips whose audio is unavailable are left out and listed in skippedClipIds.
+
+import { getChainClipIds, getChainClipIdsContaining } from '#src/project/chain.js'
+import { findLayerGroup, getLayers } from '#src/project/layerGroups.js'
+import { msToFrames } from './constants.js'
+import { createFadeIn, createFadeOut } from './ramps.js'
+import { createTimeline, createTrack, shiftRegion } from './timeline.js'
+
+export const isAudioAvailable = ({ clip, unavailableFilePaths }) => Boolean(clip.filePath) && !unavailableFilePaths[clip.filePath]
+
+const createClipRegion = ({ clip, startFrame }) => ({
+  trackId: clip.id,
+  filePath: clip.filePath,
+  channels: clip.channels,
+  peakAmplitude: clip.peakAmplitude,
+  sourceStartFrame: 0,
+  frameCount: clip.frameCount,
+  startFrame
+})
+
+// A muted layer keeps its region, so that unmuting is a gain change and the group's length stays the same.
+function createLayerTrack ({ clip, layer, isSilenced = layer.isMuted }) {
+  const track = createTrack({ gainDb: clip.gainDb + layer.gainDb, effects: clip.effects })
+  return isSilenced ? { ...track, gain: 0 } : track
+}
+
+const getCrossfadeFrameCount = ({ crossfadeMs, fromClip, toClip }) =>
+  Math.min(msToFrames(crossfadeMs), Math.floor(Math.min(fromClip.frameCount, toClip.frameCount) / 2))
+
+export function createClipTimeline ({ clip, crossfadeMs = 0, unavailableFilePaths = {} }) {
+  const isAvailable = isAudioAvailable({ clip, unavailableFilePaths })
+  const timeline = createTimeline({
+    regions: isAvailable ? [createClipRegion({ clip, startFrame: 0 })] : [],
+    tracks: { [clip.id]: createTrack(clip) },
+    segments: isAvailable ? [{ clipId: clip.id, repeatIndex: 0, chainIndex: 0, startFrame: 0, endFrame: clip.frameCount }] : [],
+    hasHeadroom: true,
+    loopCrossfadeFrameCount: msToFrames(crossfadeMs)
+  })
+  return { ...timeline, skippedClipIds: isAvailable ? [] : [clip.id] }
+}
+
+export function createLayerTimeline ({ projectState, groupId, crossfadeMs = 0, soloClipIds = [], unavailableFilePaths = {} }) {
+  const layers = getLayers(projectState.layerGroups[groupId])
+  const hasSolo = layers.some(({ clipId }) => soloClipIds.includes(clipId))
+  const regions = []
+  const tracks = {}
+  const skippedClipIds = []
+  for (const layer of layers) {
+    const clip = projectState.clips[layer.clipId]
+    if (isAudioAvailable({ clip, unavailableFilePaths })) {
+      regions.push(createClipRegion({ clip, startFrame: layer.offsetFrame }))
+      tracks[clip.id] = createLayerTrack({ clip, layer, isSilenced: hasSolo ? !soloClipIds.includes(clip.id) : layer.isMuted })
+    } else {
+      skippedClipIds.push(clip.id)
+    }
+  }
+  const timeline = createTimeline({ regions, tracks, hasHeadroom: true, loopCrossfadeFrameCount: msToFrames(crossfadeMs) })
+  return { ...timeline, skippedClipIds }
+}
+
+// Positions each repetition of each chained clip, overlapping its neighbours by the crossfade.
+function layOutChain ({ clips, crossfadeMs }) {
+  const occurrences = clips.flatMap((clip, chainIndex) =>
+    Array.from({ length: clip.repeatCount }, (_, repeatIndex) => ({ clip, chainIndex, repeatIndex })))
+  const regions = []
+  const segments = []
+  let startFrame = 0
+  let fadeInFrameCount = 0
+  occurrences.forEach(({ clip, chainIndex, repeatIndex }, index) => {
+    const toClip = occurrences[index + 1]?.clip
+    const crossfadeFrameCount = toClip ? getCrossfadeFrameCount({ crossfadeMs, fromClip: clip, toClip }) : 0
+    const ramps = [
+      createFadeIn({ startFrame: 0, frameCount: fadeInFrameCount, curve: 'equalPower' }),
+      createFadeOut({ startFrame: clip.frameCount - crossfadeFrameCount, frameCount: crossfadeFrameCount, curve: 'equalPower' })
+    ].filter((ramp) => ramp.frameCount > 0)
+    const endFrame = startFrame + clip.frameCount - crossfadeFrameCount
+    regions.push({ ...createClipRegion({ clip, startFrame }), ramps, crossfadeFrameCount })
+    segments.push({ clipId: clip.id, repeatIndex, chainIndex, startFrame, endFrame })
+    startFrame = endFrame
+    fadeInFrameCount = crossfadeFrameCount
+  })
+  return { regions, segments }
+}
+
+// For each group that plays with the chain, its first chained clip brings in the clips that are not in the chain.
+function layOutChainLayers ({ projectState, chainClipIds, segments, unavailableFilePaths }) {
+  const chainedClipIds = new Set(chainClipIds)
+  const anchorClipIdByGroupId = {}
+  const regions = []
+  const tracks = {}
+  const skippedClipIds = new Set()
+  for (const segment of segments) {
+    const group = findLayerGroup(projectState, segment.clipId)
+    if (!group?.playsWithChain) continue
+    anchorClipIdByGroupId[group.id] ??= segment.clipId
+    if (anchorClipIdByGroupId[group.id] !== segment.clipId) continue
+
+    const layers = getLayers(group)
+    const anchorLayer = layers.find(({ clipId }) => clipId === segment.clipId)
+    tracks[segment.clipId] = createLayerTrack({ clip: projectState.clips[segment.clipId], layer: anchorLayer })
+    for (const layer of layers.filter(({ clipId }) => !chainedClipIds.has(clipId))) {
+      const clip = projectState.clips[layer.clipId]
+      if (!isAudioAvailable({ clip, unavailableFilePaths })) {
+        skippedClipIds.add(clip.id)
+      } else if (!layer.isMuted) {
+        regions.push(createClipRegion({ clip, startFrame: segment.startFrame + layer.offsetFrame - anchorLayer.offsetFrame }))
+        tracks[clip.id] = createLayerTrack({ clip, layer })
+      }
+    }
+  }
+  return { regions, tracks, skippedClipIds: [...skippedClipIds] }
+}
+
+// Without containedClipId this is the main chain; with it, the whole chain that contains that clip.
+export function createChainTimeline ({ projectState, crossfadeMs, containedClipId = null, unavailableFilePaths = {} }) {
+  const chainClipIds = containedClipId === null ? getChainClipIds(projectState) : getChainClipIdsContaining(projectState, containedClipId)
+  const isAvailable = (clipId) => isAudioAvailable({ clip: projectState.clips[clipId], unavailableFilePaths })
+  const clips = chainClipIds.filter(isAvailable).map((clipId) => projectState.clips[clipId])
+  const chain = layOutChain({ clips, crossfadeMs })
+  const layers = layOutChainLayers({ projectState, chainClipIds, segments: chain.segments, unavailableFilePaths })
+
+  // A layer may start before the first chained clip. The timeline then begins with that layer.
+  const leadInFrameCount = layers.regions.reduce((largest, region) => Math.max(largest, -region.startFrame), 0)
+  const chainFrameCount = chain.segments[chain.segments.length - 1]?.endFrame ?? 0
+  const timeline = createTimeline({
+    regions: [...chain.regions, ...layers.regions].map((region) => shiftRegion(region, leadInFrameCount)),
+    tracks: { ...Object.fromEntries(clips.map((clip) => [clip.id, createTrack(clip)])), ...layers.tracks },
+    segments: chain.segments.map((segment) =>
+      ({ ...segment, startFrame: segment.startFrame + leadInFrameCount, endFrame: segment.endFrame + leadInFrameCount })),
+    hasHeadroom: true,
+    loopRange: { startFrame: leadInFrameCount, endFrame: leadInFrameCount + chainFrameCount },
+    loopCrossfadeFrameCount: clips.length > 0 ? getCrossfadeFrameCount({ crossfadeMs, fromClip: clips[clips.length - 1], toClip: clips[0] }) : 0
+  })
+  return { ...timeline, skippedClipIds: [...chainClipIds.filter((clipId) => !isAvailable(clipId)), ...layers.skippedClipIds] }
+}
