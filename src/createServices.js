@@ -12,6 +12,7 @@ import { createLibrary } from '#src/library/createLibrary.js'
 import { createDatabase } from '#src/library/database.js'
 import { createPlayer } from '#src/player/createPlayer.js'
 import { createRecorder } from '#src/recorder/createRecorder.js'
+import { createSearchIndex } from '#src/search/searchIndex.js'
 import { createStore } from '#src/store/createStore.js'
 import { createSync } from '#src/sync/createSync.js'
 import { createOpQueue } from '#src/sync/opQueue.js'
@@ -31,6 +32,7 @@ export function createServices ({ platform, backendConfig, createBilling, create
     audioFiles: createAudioFiles,
     opQueue: createOpQueue,
     library: createLibrary,
+    searchIndex: createSearchIndex,
     player: createPlayer,
     recorder: createRecorder,
     backend: createBackendClient,

@@ -21,11 +21,21 @@ import { createSnapshots } from './snapshots.js'
 export function createLibrary ({ platform, store, database, audioFiles, opQueue, clock, generateId, i18n }) {
   const queue = new PQueue({ concurrency: 1 })
   const listeners = new Set()
-  const notifyListeners = (event) => listeners.forEach((listener) => listener(event))
   const snapshots = createSnapshots({ files: platform.files, audioFiles })
   const catalog = createProjectCatalog({ database, audioFiles, snapshots, clock, i18n })
   const projectFiles = createProjectFiles({ store, database, audioFiles, opQueue, clock })
   const commits = createCommits({ store, database, opQueue, clock, generateId, notifyListeners })
+
+  /** The change is already stored, so a listener's error must not reach the caller as a failed commit. */
+  function notifyListeners (event) {
+    for (const listener of listeners) {
+      try {
+        listener(event)
+      } catch (error) {
+        console.error('library listener failed', error)
+      }
+    }
+  }
 
   /** The project is already out of the index, so a failure here only postpones the removal to the next launch. */
   const removeDiscardedProject = (projectId) => catalog.removeDiscardedProject(projectId).catch(() => {})

@@ -9,7 +9,7 @@ import { listEntities, listTombstones } from '#src/project/projectState.js'
 import { createSummary, summarySchema } from '#src/project/summary.js'
 import { FORMAT_VERSION } from './formatVersion.js'
 import { parseProjectRecords, readProjectRecords, toDatabaseRecords } from './projectRecords.js'
-import { FORMAT_VERSION_KEY, getProjectPrefix, getSummaryKey, PROJECT_INDEX_KEY } from './recordKeys.js'
+import { FORMAT_VERSION_KEY, getProjectIdOfKey, getProjectPrefix, getSummaryKey, PROJECT_INDEX_KEY } from './recordKeys.js'
 
 const indexSchema = z.object({ projectIds: z.array(z.string()), discardedProjectIds: z.array(z.string()) })
 
@@ -54,7 +54,7 @@ export function createProjectCatalog ({ database, audioFiles, snapshots, clock, 
   async function readIndex () {
     const result = indexSchema.safeParse(await database.getRecord(PROJECT_INDEX_KEY))
     if (result.success) return result.data
-    const projectIds = new Set((await database.listKeys('project/')).map((key) => key.split('/')[1]))
+    const projectIds = new Set((await database.listKeys('project/')).map(getProjectIdOfKey))
     return { projectIds: [...projectIds], discardedProjectIds: [] }
   }
 

@@ -6,7 +6,7 @@ import { AppError } from '#src/errors.js'
 import { defineCommand } from '#src/project/defineCommand.js'
 import { repairReferences } from '#src/project/draftEdits.js'
 import { applyChanges, createProjectState } from '#src/project/projectState.js'
-import { getEntityTypeOfKey, getProjectPrefix, getRecordKey } from './recordKeys.js'
+import { getEntityTypeOfKey, getProjectIdOfKey, getProjectPrefix, getRecordKey } from './recordKeys.js'
 
 const hideBrokenReferences = defineCommand(repairReferences)
 
@@ -39,4 +39,13 @@ export async function readProjectRecords (database, projectId) {
   const keys = (await database.listKeys(getProjectPrefix(projectId))).filter(getEntityTypeOfKey)
   const values = await database.getRecords(keys)
   return keys.map((key) => ({ entityType: getEntityTypeOfKey(key), entity: values[key] }))
+}
+
+/** Reads the clip records of several projects without loading them. Returns unvalidated values by project id. */
+export async function readClipRecords (database, projectIds) {
+  const recordsByProjectId = new Map(projectIds.map((projectId) => [projectId, []]))
+  const keys = (await database.listKeys('project/')).filter((key) => getEntityTypeOfKey(key) === 'clip' && recordsByProjectId.has(getProjectIdOfKey(key)))
+  const values = await database.getRecords(keys)
+  for (const key of keys) recordsByProjectId.get(getProjectIdOfKey(key)).push(values[key])
+  return recordsByProjectId
 }

@@ -10,6 +10,8 @@ export const getSummaryKey = (projectId) => `${getProjectPrefix(projectId)}summa
 export const getPreferencesKey = (projectId) => `${getProjectPrefix(projectId)}preferences`
 export const getRecordKey = ({ projectId, entityType, entityId }) => `${getProjectPrefix(projectId)}${entityType}/${entityId}`
 
+export const getProjectIdOfKey = (key) => key.split('/')[1]
+
 /** Returns the entity type that `key` names, or null for any other key. */
 export function getEntityTypeOfKey (key) {
   const entityType = key.split('/')[2]

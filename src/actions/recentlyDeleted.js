@@ -1,0 +1,36 @@
+// Restoring deleted and replaced audio, and removing it for good.
+
+import { expireRecords, restoreRecord } from '#src/project/deletedAudio.js'
+import { decorateName } from '#src/project/names.js'
+import { historyCleared } from '#src/store/history.js'
+
+/** Loads every project that holds deleted records. */
+export async function loadRecentlyDeleted ({ library }) {
+  for (const { id, nextExpiryAt } of await library.loadSummaries()) {
+    if (nextExpiryAt !== null) await library.loadProject(id)
+  }
+}
+
+/** Resolves with the id of the restored clip. */
+export async function restoreDeletedAudio ({ library, i18n }, { entityType, entity }) {
+  const name = decorateName(entity.name, (name) => i18n.t('project.earlierVersionName', { name }))
+  const changes = await library.commitChanges({ projectId: entity.projectId, command: restoreRecord, parameters: { entityType, entity, name } })
+  return changes[0].entityId
+}
+
+/** Removes the audio whose time is up. It waits while a take is open, so that it never competes with recording. */
+export async function removeExpiredAudio ({ library, store, clock }) {
+  for (const { id, nextExpiryAt } of await library.loadSummaries()) {
+    if (nextExpiryAt !== null && nextExpiryAt <= clock.now() && !store.getState().recorder.take) await library.removeExpiredRecords(id)
+  }
+}
+
+/** Removes the audio of `entities` now. Their projects' undo history may name it, so that is cleared. */
+export async function removeDeletedAudio (services, { entities }) {
+  for (const projectId of new Set(entities.map((entity) => entity.projectId))) {
+    const parameters = { filePaths: entities.map((entity) => entity.filePath) }
+    await services.library.commitChanges({ projectId, command: expireRecords, parameters, isUndoable: false, isSynchronized: false })
+    services.store.dispatch(historyCleared({ projectId }))
+  }
+  await removeExpiredAudio(services)
+}

@@ -1,0 +1,31 @@
+import { useEffect, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { getProjectName } from '#src/project/names.js'
+import { searchClips } from '#src/search/searchIndex.js'
+import { containsTerms, normalizeSearchText, parseSearchTerms } from '#src/search/searchText.js'
+import { selectProjectSummaries } from '#src/store/projects.js'
+import { useServices } from './useServices.js'
+
+/** Returns the matching `projects` and `clips`. `clips` is null until the index is read, or if that failed with `error`. */
+export function useSearch ({ query, isFavoritesOnly }) {
+  const { t } = useTranslation()
+  const { searchIndex } = useServices()
+  const summaries = useSelector(selectProjectSummaries)
+  const [{ entries, error }, setIndex] = useState({})
+
+  useEffect(() => {
+    let isCurrent = true
+    searchIndex.readEntries(summaries)
+      .then((entries) => ({ entries }), (error) => ({ error }))
+      .then((index) => isCurrent && setIndex(index))
+    return () => { isCurrent = false }
+  }, [searchIndex, summaries])
+
+  return useMemo(() => {
+    const terms = parseSearchTerms(query)
+    const projects = isFavoritesOnly ? [] : summaries.filter((summary) => containsTerms(normalizeSearchText(getProjectName(summary, t)), terms))
+    return { terms, projects, error, clips: entries ? searchClips({ entries, terms, isFavoritesOnly }) : null }
+  }, [entries, error, isFavoritesOnly, query, summaries, t])
+}
