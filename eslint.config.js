@@ -67,7 +67,7 @@ export default [
   restrictImports(['src/components/**'], noLayers('pages')),
   restrictImports(['src/hooks/**'], noLayers('pages', 'components')),
   restrictImports(['src/actions/**'], noReact, noLayers('pages', 'components', 'hooks')),
-  restrictImports(['src/{store,library,player,recorder,import,export,auth,sync,billing}/**'], noReact, noLayers('pages', 'components', 'hooks', 'actions')),
+  restrictImports(['src/{store,library,search,editor,player,recorder,import,export,auth,sync,billing}/**'], noReact, noLayers('pages', 'components', 'hooks', 'actions')),
   restrictImports(['src/{project,audio}/**'], noReact, noLayers('pages', 'components', 'hooks', 'actions', 'store', 'library')),
   { files: ['src/platform/nativeModules.js'], rules: { 'no-restricted-imports': ['error', { patterns: [noDevelopmentCode] }] } },
   {

@@ -14,10 +14,11 @@ export function createApp (parameters) {
   // A timer, so that the first screen renders before this work begins.
   launched.then(({ launchError }) => launchError ?? setTimeout(() => startBackgroundServices(services), 0))
 
-  function App () {
+  /** `props` are AppShell's, and override the launch result. */
+  function App (props) {
     const [launchResult, setLaunchResult] = useState(null)
     useEffect(() => { launched.then(setLaunchResult) }, [])
-    return launchResult && <AppShell services={services} routes={routes} {...launchResult} />
+    return launchResult && <AppShell services={services} routes={routes} {...launchResult} {...props} />
   }
 
   return { App, services }

@@ -10,18 +10,13 @@ import { createPurchases } from '#src/billing/createPurchases.js'
 import { createI18n } from '#src/i18n/createI18n.js'
 import { createLibrary } from '#src/library/createLibrary.js'
 import { createDatabase } from '#src/library/database.js'
+import { systemClock } from '#src/platform/systemClock.js'
 import { createPlayer } from '#src/player/createPlayer.js'
 import { createRecorder } from '#src/recorder/createRecorder.js'
 import { createSearchIndex } from '#src/search/searchIndex.js'
 import { createStore } from '#src/store/createStore.js'
 import { createSync } from '#src/sync/createSync.js'
 import { createOpQueue } from '#src/sync/opQueue.js'
-
-const systemClock = {
-  now: () => Date.now(),
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
-  clearTimeout: (timerId) => clearTimeout(timerId)
-}
 
 export function createServices ({ platform, backendConfig, createBilling, createMediaStore, clock = systemClock }) {
   const services = { platform, backendConfig, clock, generateId: () => generateUuid() }

@@ -10,7 +10,8 @@ import { PageHeader } from '#src/components/common/PageHeader.jsx'
 import { Text } from '#src/components/common/Text.jsx'
 import { useGoBack } from '#src/hooks/useGoBack.js'
 import { paths } from '#src/paths.js'
-import { centeredContent, PAGE_MARGIN } from '#src/styles/metrics.js'
+import { centeredContent } from '#src/styles/layout.js'
+import { PAGE_MARGIN } from '#src/styles/metrics.js'
 
 export function LicensesPage () {
   const { t } = useTranslation()

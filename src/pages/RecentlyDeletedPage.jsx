@@ -21,7 +21,8 @@ import { useServices } from '#src/hooks/useServices.js'
 import { useShowNotice } from '#src/hooks/useShowNotice.js'
 import { paths } from '#src/paths.js'
 import { listRestorableRecords, RETENTION_DAY_COUNT } from '#src/project/deletedAudio.js'
-import { centeredContent, PAGE_MARGIN } from '#src/styles/metrics.js'
+import { centeredContent } from '#src/styles/layout.js'
+import { PAGE_MARGIN } from '#src/styles/metrics.js'
 
 /** Lists what can be restored in the loaded projects, newest first. */
 function useRestorableRecords () {

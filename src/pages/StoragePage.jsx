@@ -14,7 +14,8 @@ import { useGoBack } from '#src/hooks/useGoBack.js'
 import { useLoad } from '#src/hooks/useLoad.js'
 import { paths } from '#src/paths.js'
 import { getProjectName } from '#src/project/names.js'
-import { centeredContent, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
+import { centeredContent } from '#src/styles/layout.js'
+import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
 function StorageList ({ projects, freeByteCount }) {
   const { t } = useTranslation()

@@ -5,7 +5,8 @@ import { FlatList, StyleSheet, View } from 'react-native'
 
 import { Button } from '#src/components/common/Button.jsx'
 import { Text } from '#src/components/common/Text.jsx'
-import { centeredContent, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
+import { centeredContent } from '#src/styles/layout.js'
+import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 import { ProjectRow } from './ProjectRow.jsx'
 
 export function ProjectList ({ summaries, onCreateProject, onJoinProject, onOpenMenu }) {

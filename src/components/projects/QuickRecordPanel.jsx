@@ -11,7 +11,8 @@ import { Text } from '#src/components/common/Text.jsx'
 import { Touchable } from '#src/components/common/Touchable.jsx'
 import { useServices } from '#src/hooks/useServices.js'
 import { paths } from '#src/paths.js'
-import { centeredContent, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
+import { centeredContent } from '#src/styles/layout.js'
+import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
 const MAX_TEXT_SCALE = 1.3
 const MIN_ROOMY_WINDOW_HEIGHT = 700

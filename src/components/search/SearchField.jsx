@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '#src/components/common/IconButton.jsx'
 import { TextField } from '#src/components/common/TextField.jsx'
-import { centeredContent, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
+import { centeredContent } from '#src/styles/layout.js'
+import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
 const MAX_QUERY_LENGTH = 200
 

@@ -11,7 +11,8 @@ import { ProjectRow } from '#src/components/projects/ProjectRow.jsx'
 import { useStopPlaybackOnUnmount } from '#src/hooks/usePlayback.js'
 import { useSearch } from '#src/hooks/useSearch.js'
 import { getErrorMessage } from '#src/i18n/errorMessages.js'
-import { centeredContent, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
+import { centeredContent } from '#src/styles/layout.js'
+import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 import { ClipResultRow } from './ClipResultRow.jsx'
 
 export function SearchResults ({ query, isFavoritesOnly, onOpenMenu }) {
