@@ -3,7 +3,7 @@
 import { createProjectDuplicate } from '#src/project/duplicateProject.js'
 import { decorateName, getProjectName } from '#src/project/names.js'
 import { copyClipsIntoProject } from './copyAudio.js'
-import { deleteSharedProject } from './sharing.js'
+import { deleteSharedProject } from './sharedProjects.js'
 
 /** Resolves with the copy's id. A failed, cancelled or killed copy leaves nothing behind. */
 export async function duplicateProject (services, { projectId: sourceProjectId, signal, onProgress }) {
