@@ -1,2 +1,51 @@
-// sync: replace this skeleton.
-export default {}
+export default {
+  states: {
+    syncing: 'Syncing',
+    synced: 'Up to date',
+    error: 'Sync error',
+    offline: 'Offline',
+    signedOut: 'Paused',
+    otherAccount: 'Paused'
+  },
+  waiting: {
+    offline: 'Syncing continues when you reconnect.',
+    signedOut: 'Sign in to continue syncing.',
+    otherAccount: 'This project belongs to another account. Sign in with that account to continue syncing.'
+  },
+  transferCount: '{{number}} of {{count}}',
+  uploading: 'Uploading {{name}} · {{percent}}',
+  downloading: 'Downloading {{name}} · {{percent}}',
+  pendingChanges_one: '{{count}} change to send',
+  pendingChanges_other: '{{count}} changes to send',
+  checking: 'Checking for changes',
+  allChangesSent: 'All your changes have been sent.',
+  progressLabel: 'Sync progress',
+  changeRefused: 'A change could not be shared and was undone.',
+  clipsRefused_one: 'A clip could not be shared. It is in your Inbox.',
+  clipsRefused_other: '{{count}} clips could not be shared. They are in your Inbox.',
+  clipsOverLimit_one: 'A shared project holds {{maxCount}} clips. The extra clip is in your Inbox.',
+  clipsOverLimit_other: 'A shared project holds {{maxCount}} clips. The {{count}} extra clips are in your Inbox.',
+  removed: 'You are no longer a member of “{{name}}”.',
+  deleted: '“{{name}}” was deleted by its owner.',
+  detached: '“{{name}}” is no longer shared. Your copy stays on this device.',
+  removedWithClips_one: '“{{name}}” is gone. The clip you had not uploaded is in your Inbox.',
+  removedWithClips_other: '“{{name}}” is gone. The {{count}} clips you had not uploaded are in your Inbox.',
+  errors: {
+    failed: 'Can’t sync now. Your changes are safe on this device, and syncing will be tried again.',
+    audioDownloading: 'This clip’s audio is still downloading.',
+    audioNotOnDevice: 'A clip’s audio is no longer available. Delete that clip to finish syncing.',
+    deviceFull: 'There is not enough free space to download the audio. Free some space, then try again.',
+    inboxNotShareable: 'The Inbox can’t be shared. Move its clips to a project and share that.',
+    mediaConflict: 'A clip’s audio could not be uploaded. Duplicate the clip and delete the original.',
+    mediaDamaged: 'The audio of “{{name}}” is damaged and can’t be played.',
+    mediaInUse: 'A clip still uses this audio.',
+    mediaMissing: 'A clip’s audio is missing from the shared project.',
+    mediaTooLarge: 'A clip is larger than {{maxMegabyteCount}} MB. Trim or split it to share it.',
+    notMember: 'You are not a member of this project.',
+    ownerOnly: 'Only the project’s owner can do that.',
+    projectDeleted: 'This project has been deleted.',
+    quotaExceeded: 'The owner’s {{maxGigabyteCount}} GB of shared storage is full. Delete clips or shared projects, then try again.',
+    tooManyMembers: 'This project already has {{maxCount}} members.',
+    tooManyProjects: 'You can share up to {{maxCount}} projects. Delete one to share another.'
+  }
+}

@@ -1,5 +1,6 @@
 // Latest change wins, per field group. An entity keeps, for each group, the version of the op that
-// last wrote it: `{ opId, clientId, timestamp, seq }`.
+// last wrote it: `{ opId, clientId, clientTimestamp, timestamp, seq }`. `timestamp` is bounded by
+// the server's clock; `clientTimestamp` is not, and orders the ops of one client.
 
 import { listFieldGroups, pickFields } from '../../../shared/syncProtocol.js'
 
@@ -9,6 +10,7 @@ export const hasSeenVersion = (op, version) =>
 
 /** Timestamps decide only between concurrent changes, so a slow clock can still overwrite what it has seen. */
 export function supersedesVersion (op, version) {
+  if (version?.clientId === op.clientId) return op.clientTimestamp >= version.clientTimestamp
   if (hasSeenVersion(op, version)) return true
   return op.timestamp === version.timestamp ? op.id > version.opId : op.timestamp > version.timestamp
 }
@@ -21,7 +23,8 @@ export function mergeFields ({ entity, op, fields, seq }) {
     const version = versions[group.name]
     if (!supersedesVersion(op, version)) continue
     Object.assign(value, pickFields(fields, group.fields))
-    versions[group.name] = { opId: op.id, clientId: op.clientId, timestamp: Math.max(op.timestamp, version?.timestamp ?? 0), seq }
+    const timestamp = Math.max(op.timestamp, version?.timestamp ?? 0)
+    versions[group.name] = { opId: op.id, clientId: op.clientId, clientTimestamp: op.clientTimestamp, timestamp, seq }
   }
   return { ...entity, value, versions }
 }

@@ -90,7 +90,7 @@ export function mergeOps ({ entities, totals, outcomes, ops, author: { clientId,
   const result = { writes: new Map(), totals, outcomes: new Map() }
   for (const sentOp of ops) {
     if (outcomes.has(sentOp.id) || result.outcomes.has(sentOp.id)) continue
-    const op = { ...sentOp, clientId, recoveredLabel, timestamp: Math.min(sentOp.timestamp, now) }
+    const op = { ...sentOp, clientId, recoveredLabel, clientTimestamp: sentOp.timestamp, timestamp: Math.min(sentOp.timestamp, now) }
     try {
       const merged = mergeOp({ entities: currentEntities, totals: result.totals, op, role, isAudioStored, now })
       for (const [key, entity] of merged.writes) {
