@@ -6,12 +6,14 @@ import { createDeviceDirectories } from './devicePaths.js'
 import { createFakeSensitiveInfo } from './fakeSensitiveInfo.js'
 import { createFileSystemHost } from './fileSystemHost.js'
 import { createKeyValueHost } from './keyValueHost.js'
+import { createMediaStoreHost } from './mediaStoreHost.js'
 
 export function createHostModules ({ deviceDirectory, deviceState }) {
   createDeviceDirectories(deviceDirectory)
   return {
     asyncStorage: createKeyValueHost({ path: join(deviceDirectory, 'asyncStorage.jsonl'), deviceState }),
     fileSystem: createFileSystemHost({ deviceDirectory, deviceState }),
+    mediaStore: createMediaStoreHost({ deviceDirectory }),
     sensitiveInfo: createFakeSensitiveInfo({ deviceDirectory })
   }
 }

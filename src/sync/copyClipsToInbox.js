@@ -1,7 +1,7 @@
 // Keeps clips that will never reach a shared project. A copy's file has the same name as its
 // original, so repeating an interrupted call makes no second copy.
 
-import { ensureInbox } from '#src/actions/projects.js'
+import { ensureInbox } from '#src/library/ensureInbox.js'
 import { pickFields } from '#src/objects.js'
 import { addClip } from '#src/project/commands/clips.js'
 import { toValidName } from '#src/project/names.js'
