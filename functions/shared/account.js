@@ -15,7 +15,7 @@ export const INVITE_LIFETIME_MS = 7 * 86_400_000
 
 const MAX_INPUT_LENGTH = 2000
 const INVITE_CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`)
-const INVITE_LINK_PATTERN = /\/(?:invite|join)\/([a-z0-9]+)(?![a-z0-9/])/i
+const INVITE_LINK_PATTERN = /:\/\/(?:\S*\/)?(?:invite|join)\/([a-z0-9]+)/i
 
 // NFKC folds full-width letters and digits. A Japanese keyboard also types "ー" for "-" and "。" for ".".
 function normalizeTypedText (text) {

@@ -1,7 +1,7 @@
 // Signing in and out. The tokens are in secure storage, under Firebase's control. A database record
 // says who is signed in, so that launch knows it without loading Firebase or waiting for a network.
 
-import { displayNameSchema, emailSchema, signInCodeSchema } from '@riffatlas/functions/shared/account.js'
+import { displayNameSchema, emailSchema, MAX_DISPLAY_NAME_LENGTH, signInCodeSchema } from '@riffatlas/functions/shared/account.js'
 import { z } from 'zod'
 
 import { selectAccountStatus, selectUser, setUser } from '#src/store/account.js'
@@ -59,7 +59,7 @@ export function createAuth ({ backend, database, store, i18n }) {
   }
 
   async function setDisplayName (typedInput) {
-    const displayName = parseInput(displayNameSchema, typedInput.displayName, 'account.displayNameInvalid')
+    const displayName = parseInput(displayNameSchema, typedInput.displayName, 'account.displayNameInvalid', { maxLength: MAX_DISPLAY_NAME_LENGTH })
     const user = selectUser(store.getState())
     await backend.request((firebase) => firebase.writeProfile(user.uid, { displayName }))
     if (selectUser(store.getState())?.uid === user.uid) await saveUser({ ...user, displayName })
