@@ -1,2 +1,93 @@
-// account: replace this skeleton.
-export const SharePage = () => null
+// A project's sync state, invite and members. Opening it uploads nothing; the first invite shares the project.
+
+import Inbox from 'lucide-react-native/icons/inbox'
+import Users from 'lucide-react-native/icons/users'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useNavigate, useParams } from 'react-router-native'
+
+import { getWavByteCount } from '#src/audio/wav.js'
+import { AccountGate } from '#src/components/account/AccountGate.jsx'
+import { InviteSection } from '#src/components/account/InviteSection.jsx'
+import { LeaveProjectButton } from '#src/components/account/LeaveProjectButton.jsx'
+import { MembersSection } from '#src/components/account/MembersSection.jsx'
+import { Button } from '#src/components/common/Button.jsx'
+import { EmptyState } from '#src/components/common/EmptyState.jsx'
+import { Page } from '#src/components/common/Page.jsx'
+import { PageHeader } from '#src/components/common/PageHeader.jsx'
+import { Text } from '#src/components/common/Text.jsx'
+import { SyncStatusCard } from '#src/components/sync/SyncStatusCard.jsx'
+import { formatByteCount } from '#src/formatting/quantities.js'
+import { useGoBack } from '#src/hooks/useGoBack.js'
+import { paths } from '#src/paths.js'
+import { getProjectName } from '#src/project/names.js'
+import { selectUserId } from '#src/store/account.js'
+import { selectProjectState } from '#src/store/projects.js'
+import { selectSyncStatus } from '#src/store/sync.js'
+import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
+
+const getAudioByteCount = (clips) => Object.values(clips).reduce((sum, clip) => sum + getWavByteCount(clip), 0)
+
+function SharingDetails ({ header, projectId, projectName, clips, status }) {
+  const { t } = useTranslation()
+  const navigate = useNavigate()
+  const userId = useSelector(selectUserId)
+  const isOwner = status === null || status.role === 'owner'
+  const members = status?.members.length ? status.members : [{ userId, role: 'owner' }]
+  const explanation = status ? t('account.invite.explanation') : t('account.invite.firstExplanation', { size: formatByteCount(getAudioByteCount(clips)) })
+
+  if (status && status.userId !== userId) {
+    return (
+      <Page header={header}>
+        <EmptyState icon={Users} title={t('account.share.pausedTitle')} message={t('account.share.otherAccountMessage')}>
+          <Button label={t('common.openSettings')} onPress={() => navigate(paths.settings())} />
+        </EmptyState>
+      </Page>
+    )
+  }
+  return (
+    <Page isScrollable header={header}>
+      {status && <View style={styles.status}><SyncStatusCard projectId={projectId} /></View>}
+      {isOwner && <InviteSection projectId={projectId} projectName={projectName} isOnServer={Boolean(status?.lastSyncedAt)} explanation={explanation} />}
+      <MembersSection projectId={projectId} members={members} userId={userId} isOwner={isOwner} />
+      {!isOwner && <Text variant='meta'>{t('account.share.ownerInvites')}</Text>}
+      {!isOwner && <LeaveProjectButton projectId={projectId} projectName={projectName} />}
+      <Text variant='meta' style={styles.note}>{t('account.share.offlineNote')}</Text>
+    </Page>
+  )
+}
+
+export function SharePage () {
+  const { t } = useTranslation()
+  const { projectId } = useParams()
+  const goBack = useGoBack(paths.map({ projectId }))
+  const { project, clips } = useSelector((state) => selectProjectState(state, projectId))
+  const status = useSelector((state) => selectSyncStatus(state, projectId))
+  const projectName = getProjectName(project, t)
+  const header = <PageHeader title={t('account.share.title')} subtitle={projectName} onBack={goBack} />
+
+  if (project.isInbox) {
+    return (
+      <Page header={header}>
+        <EmptyState icon={Inbox} title={t('account.share.inboxTitle')} message={t('account.share.inboxMessage')}>
+          <Button label={t('common.back')} onPress={goBack} />
+        </EmptyState>
+      </Page>
+    )
+  }
+  return (
+    <AccountGate
+      header={header}
+      title={status ? t('account.share.pausedTitle') : t('account.share.signedOutTitle')}
+      message={status ? t('account.share.pausedMessage') : t('account.share.signedOutMessage')}
+    >
+      <SharingDetails header={header} projectId={projectId} projectName={projectName} clips={clips} status={status} />
+    </AccountGate>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { marginHorizontal: -PAGE_MARGIN, marginTop: -PAGE_MARGIN, marginBottom: spacing.xs },
+  note: { marginTop: 'auto' }
+})
