@@ -10,6 +10,8 @@ export const fontFamilies = {
 }
 
 export const MAX_FONT_SCALE = 2
+// For text that does not scroll and takes its space from the page's content.
+export const MAX_PINNED_FONT_SCALE = 1.5
 
 // CJK punctuation, kana, ideographs and full-width forms.
 const JAPANESE_PATTERN = /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uffef]/

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { Banner as PaperBanner } from 'react-native-paper'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { spacing } from '#src/styles/metrics.js'
-import { MAX_FONT_SCALE } from '#src/styles/typography.js'
+import { MAX_PINNED_FONT_SCALE } from '#src/styles/typography.js'
 import { Button } from './Button.jsx'
 import { Icon } from './Icon.jsx'
 import { Text } from './Text.jsx'
@@ -29,10 +29,10 @@ export function Banner ({ message, tone = 'warning', icon, actionLabel, onAction
           visible
           elevation={0}
           icon={() => <Icon icon={icon ?? defaultIcon} size={18} color={color} style={styles.icon} />}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           contentStyle={styles.paperContent}
         >
-          <Text variant='bodySmall' color={color}>{message}</Text>
+          <Text variant='bodySmall' color={color} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>{message}</Text>
         </PaperBanner>
       </View>
       {actionLabel ? <Button variant='text' label={actionLabel} onPress={onAction} style={styles.action} /> : null}

@@ -10,6 +10,7 @@ import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { useStableCallback } from '#src/hooks/useStableCallback.js'
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 import { movementTiming } from '#src/styles/motion.js'
+import { MAX_PINNED_FONT_SCALE } from '#src/styles/typography.js'
 import { Overlay } from './Overlay.jsx'
 import { Text } from './Text.jsx'
 
@@ -68,8 +69,8 @@ function SheetSurface ({ progress, onDismiss, title, subtitle, headerAction, acc
               ? (
                 <View style={styles.header}>
                   <View style={styles.titles}>
-                    <Text role='heading' variant='title' numberOfLines={2} maxFontSizeMultiplier={1.5}>{title}</Text>
-                    {subtitle ? <Text variant='meta' numberOfLines={2} maxFontSizeMultiplier={1.5}>{subtitle}</Text> : null}
+                    <Text role='heading' variant='title' numberOfLines={2} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>{title}</Text>
+                    {subtitle ? <Text variant='meta' numberOfLines={2} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>{subtitle}</Text> : null}
                   </View>
                   {headerAction ? <View style={styles.headerAction}>{headerAction}</View> : null}
                 </View>

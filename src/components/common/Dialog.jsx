@@ -1,8 +1,10 @@
 // A modal card with a headline, a message and stacked actions. Without `onDismiss` only an action closes it.
 
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { useState } from 'react'
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { Dialog as PaperDialog } from 'react-native-paper'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAnnouncement } from '#src/hooks/useAnnouncement.js'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { BORDER_WIDTH, spacing } from '#src/styles/metrics.js'
@@ -11,22 +13,31 @@ import { Icon } from './Icon.jsx'
 import { Overlay } from './Overlay.jsx'
 import { Text } from './Text.jsx'
 
+const MAX_DIALOG_WIDTH = 400
+
 function DialogSurface ({ progress, isVisible, onDismiss, isScrimDismissable = true, title, message, icon, actions = [], children, style, testID }) {
   const { colors } = useAppTheme()
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
+  const insets = useSafeAreaInsets()
+  const windowSize = useWindowDimensions()
+  const [availableHeight, setAvailableHeight] = useState(windowSize.height)
   useAnnouncement(title)
 
+  // On iOS, Paper's surface is two nested views and the inner one neither shrinks nor centres, so the size is explicit.
+  const width = Math.min(MAX_DIALOG_WIDTH, windowSize.width - 2 * spacing.xl)
+  const maxHeight = availableHeight - insets.top - insets.bottom - 2 * spacing.sm
+
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]} onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}>
       <PaperDialog
         visible={isVisible}
         onDismiss={onDismiss}
         dismissable={Boolean(onDismiss) && isScrimDismissable}
         dismissableBackButton={Boolean(onDismiss)}
         testID={testID}
-        style={[styles.dialog, { borderColor: colors.outlineVariant }, style]}
+        style={[styles.dialog, { width, borderColor: colors.outlineVariant }, style]}
       >
-        <View role='dialog' aria-label={title} style={styles.body}>
+        <View role='dialog' aria-label={title} style={[styles.body, { maxHeight }]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>
             {icon ? <Icon icon={icon} size={32} /> : null}
             <Text role='heading' variant='title'>{title}</Text>
@@ -52,7 +63,7 @@ export function Dialog ({ isVisible, onDismiss, ...dialogProps }) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexShrink: 1, alignSelf: 'center', width: '88%', maxWidth: 400, marginHorizontal: 0, marginVertical: spacing.lg, borderWidth: BORDER_WIDTH },
-  body: { flexShrink: 1, marginTop: 0 },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, marginVertical: 0, borderWidth: BORDER_WIDTH },
+  body: { marginTop: 0 },
   content: { padding: spacing.xl, gap: spacing.md }
 })

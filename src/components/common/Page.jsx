@@ -8,11 +8,11 @@ import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { useShell } from '#src/hooks/useShell.js'
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
-function Footer ({ paddingBottom, children }) {
+function Footer ({ style, children }) {
   const { setFooterHeight } = useShell().layout
   useEffect(() => () => setFooterHeight(0), [setFooterHeight])
 
-  return <View style={{ paddingBottom }} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{children}</View>
+  return <View style={style} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{children}</View>
 }
 
 export function Page ({
@@ -22,6 +22,7 @@ export function Page ({
   const { colors } = useAppTheme()
   const insets = useSafeAreaInsets()
   const contentInset = footer || !hasFooterInset ? 0 : insets.bottom
+  const footerStyle = { backgroundColor: colors.background, paddingBottom: hasFooterInset ? insets.bottom : 0 }
   const pageStyle = { backgroundColor: colors.background, paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }
 
   return (
@@ -44,7 +45,7 @@ export function Page ({
             <View style={[styles.fill, contentStyle]}>{children}</View>
           </View>
           )}
-      {footer ? <Footer paddingBottom={hasFooterInset ? insets.bottom : 0}>{footer}</Footer> : null}
+      {footer ? <Footer style={footerStyle}>{footer}</Footer> : null}
     </View>
   )
 }

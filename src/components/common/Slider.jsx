@@ -55,8 +55,9 @@ export function Slider ({ label, value, minimum, maximum, step, scale, origin = 
   }
 
   // A vertical movement fails the pan, which leaves the touch to an enclosing ScrollView.
+  // The callbacks use React state and a ref, so they must not be copied to the UI thread.
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     enabled: !isDisabled,
     activeOffsetX: [-4, 4],
     failOffsetY: [-10, 10],
@@ -64,7 +65,7 @@ export function Slider ({ label, value, minimum, maximum, step, scale, origin = 
     onUpdate: moveThumb,
     onDeactivate: commitValue
   })
-  const tap = useTapGesture({ runOnJS: true, enabled: !isDisabled, maxDistance: 8, onActivate: selectPosition })
+  const tap = useTapGesture({ disableReanimated: true, enabled: !isDisabled, maxDistance: 8, onActivate: selectPosition })
   const gesture = useCompetingGestures(pan, tap)
 
   const fraction = sliderScale.getFraction(shownValue)

@@ -18,6 +18,7 @@ import { useShell } from '#src/hooks/useShell.js'
 import { useStableCallback } from '#src/hooks/useStableCallback.js'
 import { dismissNotice } from '#src/store/notices.js'
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, TOUCH_TARGET_SIZE, spacing } from '#src/styles/metrics.js'
+import { MAX_PINNED_FONT_SCALE } from '#src/styles/typography.js'
 
 const MIN_DURATION_MS = 4000
 const ACTION_DURATION_MS = 8000
@@ -62,11 +63,11 @@ function Notice ({ notice: { id, messageKey, values, action } }) {
       style={{ backgroundColor: colors.selected }}
     >
       <View style={styles.row}>
-        <Text variant='bodySmall' color='onSelected' style={styles.message}>{message}</Text>
+        <Text variant='bodySmall' color='onSelected' maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} style={styles.message}>{message}</Text>
         {action
           ? (
             <Touchable label={t(action.labelKey)} onPress={performAction} style={styles.action}>
-              <Text variant='button' color='onSelected' align='center' style={styles.actionLabel}>{t(action.labelKey)}</Text>
+              <Text variant='button' color='onSelected' align='center' maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} style={styles.actionLabel}>{t(action.labelKey)}</Text>
             </Touchable>
             )
           : <IconButton icon={X} iconSize={18} color='onSelected' label={t('common.dismissNotice')} onPress={dismiss} />}

@@ -11,11 +11,17 @@ import { LoadingState } from '#src/components/common/LoadingState.jsx'
 import { Page } from '#src/components/common/Page.jsx'
 import { PageHeader } from '#src/components/common/PageHeader.jsx'
 import { useGoBack } from '#src/hooks/useGoBack.js'
+import { useProjectSync } from '#src/hooks/useProjectSync.js'
 import { useServices } from '#src/hooks/useServices.js'
 import { getErrorMessage } from '#src/i18n/errorMessages.js'
 import { paths } from '#src/paths.js'
 import { getProjectName } from '#src/project/names.js'
 import { selectProjectState } from '#src/store/projects.js'
+
+function LoadedProject ({ projectId, children }) {
+  useProjectSync(projectId)
+  return children
+}
 
 export function ProjectRoute ({ children }) {
   const { t } = useTranslation()
@@ -41,7 +47,7 @@ export function ProjectRoute ({ children }) {
     if (isDeleted) navigate(paths.home(), { replace: true })
   }, [isDeleted, navigate])
 
-  if (isLoaded) return children
+  if (isLoaded) return <LoadedProject projectId={projectId}>{children}</LoadedProject>
 
   return (
     <Page header={<PageHeader title={summary ? getProjectName(summary, t) : ''} onBack={goBack} />}>
