@@ -1,0 +1,39 @@
+// The toolbar in selection mode: what can be done with several clips at once.
+
+import FolderInput from 'lucide-react-native/icons/folder-input'
+import Layers from 'lucide-react-native/icons/layers'
+import Spline from 'lucide-react-native/icons/spline'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Divider } from '#src/components/common/Divider.jsx'
+import { ToolButton } from '#src/components/common/ToolButton.jsx'
+import { MAX_CONTENT_WIDTH, spacing } from '#src/styles/metrics.js'
+
+export function SelectionToolbar ({ clipIds, commands, onMoveToProject, onDone }) {
+  const { t } = useTranslation()
+  const [targetClipId, ...otherClipIds] = clipIds
+  const isEmpty = clipIds.length === 0
+  const hasSeveralClips = clipIds.length > 1
+
+  async function endOnSuccess (command) {
+    if (await command) onDone()
+  }
+
+  return (
+    <>
+      <Divider />
+      <View role='toolbar' style={styles.toolbar}>
+        <ToolButton icon={Spline} label={t('map.selection.chain')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.chainClipsInOrder(clipIds))} style={styles.tool} />
+        <ToolButton icon={Layers} label={t('map.selection.layer')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.layerClips({ targetClipId, clipIds: otherClipIds }))} style={styles.tool} />
+        <ToolButton icon={FolderInput} label={t('map.menu.moveToProject')} isDisabled={isEmpty} onPress={onMoveToProject} style={styles.tool} />
+        <ToolButton icon={Trash2} label={t('common.delete')} isDisabled={isEmpty} onPress={() => endOnSuccess(commands.deleteClips(clipIds))} style={styles.tool} />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, padding: spacing.sm },
+  tool: { flexGrow: 1, flexShrink: 1 }
+})

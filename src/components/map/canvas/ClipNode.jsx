@@ -1,0 +1,81 @@
+// A clip on the map: its card, with the touch targets for playing it and opening its menu.
+
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { Icon } from '#src/components/common/Icon.jsx'
+import { Touchable } from '#src/components/common/Touchable.jsx'
+import { selectIsClipSounding } from '#src/store/playback.js'
+import { TOUCH_TARGET_SIZE } from '#src/styles/metrics.js'
+import { describeClip, selectAudioStatus } from '../clipStatus.js'
+import { HANDLE_TARGET } from '../geometry/dragTargets.js'
+import { getNodeFrameStyle, NodeCard } from './NodeCard.jsx'
+
+const NUDGE_DISTANCE = 88
+const NUDGE_OFFSETS = {
+  moveLeft: { x: -NUDGE_DISTANCE, y: 0 },
+  moveRight: { x: NUDGE_DISTANCE, y: 0 },
+  moveUp: { x: 0, y: -NUDGE_DISTANCE },
+  moveDown: { x: 0, y: NUDGE_DISTANCE }
+}
+
+/** `isMoving` hides the node while its copy is dragged. It stays mounted, because it holds the touch. */
+export const ClipNode = memo(function ClipNode ({
+  clip, nextClipName, isCompact, isChainStart, isSelecting, isSelected, isOutlined, isMoving, onPress, onOpenMenu, onNudge
+}) {
+  const { t } = useTranslation()
+  const audioStatus = useSelector((state) => selectAudioStatus(state, clip))
+  const isSounding = useSelector((state) => selectIsClipSounding(state, clip.id))
+  const description = describeClip(t, { clip, audioStatus, isChainStart, nextClipName, isSounding })
+  const handleOpenMenu = () => onOpenMenu(clip.id)
+
+  return (
+    <View style={[getNodeFrameStyle(clip), isMoving && styles.hidden]}>
+      <NodeCard
+        clip={clip}
+        audioStatus={audioStatus}
+        isCompact={isCompact}
+        isChainStart={isChainStart}
+        isSounding={isSounding}
+        isSelected={isSelected}
+        isOutlined={isOutlined}
+      />
+      <Touchable
+        testID={`node-${clip.id}`}
+        label={[clip.name, ...description].join(', ')}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        isDisabled={isMoving}
+        onPress={() => onPress(clip.id)}
+        onLongPress={isSelecting ? undefined : handleOpenMenu}
+        accessibilityActions={Object.keys(NUDGE_OFFSETS).map((name) => ({ name, label: t(`map.nudge.${name}`) }))}
+        onAccessibilityAction={({ nativeEvent }) => onNudge({ clip, offset: NUDGE_OFFSETS[nativeEvent.actionName] })}
+        style={StyleSheet.absoluteFill}
+      />
+      {!isCompact && !isSelecting && (
+        <>
+          <View testID={`handle-${clip.id}`} collapsable={false} style={styles.handleTarget} />
+          <Touchable label={t('common.menuFor', { name: clip.name })} isDisabled={isMoving} onPress={handleOpenMenu} style={styles.menuButton}>
+            <Icon icon={Ellipsis} size={15} color='onSurfaceVariant' />
+          </Touchable>
+        </>
+      )}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+  handleTarget: { position: 'absolute', ...HANDLE_TARGET },
+  menuButton: {
+    position: 'absolute',
+    right: -4,
+    bottom: -8,
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center'
+  }
+})

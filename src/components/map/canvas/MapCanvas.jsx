@@ -1,0 +1,72 @@
+// The pannable, zoomable canvas: joins the gestures, the ground and the map's content.
+
+import { useCallback } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { findEdgeAtPoint } from '../geometry/scene.js'
+import { getDetailLevel, toMapPoint } from '../geometry/viewport.js'
+import { DottedGround } from './DottedGround.jsx'
+import { DragOverlay } from './DragOverlay.jsx'
+import { MapContent } from './MapContent.jsx'
+import { useCanvasGestures } from './useCanvasGestures.js'
+import { useDrag } from './useDrag.js'
+
+const EDGE_TAP_DISTANCE = 16
+const OVERVIEW_TAP_SCALE = 0.75
+
+export function MapCanvas ({ projectState, scene, viewport, commands, selectedClipIds, outlinedClipId, focus, onPressClip, onOpenMenu }) {
+  const { values: viewportValues, size, renderWindow, controls } = viewport
+  const { drag, session } = useDrag({ projectState, selectedClipIds, onMove: commands.moveClips, onChain: commands.chainClips })
+  const isSelecting = selectedClipIds !== null
+
+  const handleGroundTap = useCallback(({ point, viewport: tappedViewport }) => {
+    if (getDetailLevel(tappedViewport.scale) === 'overview') {
+      controls.zoomBy(OVERVIEW_TAP_SCALE / tappedViewport.scale, point)
+    } else if (!isSelecting) {
+      const edge = findEdgeAtPoint({ scene, point: toMapPoint(tappedViewport, point), maxDistance: EDGE_TAP_DISTANCE / tappedViewport.scale })
+      if (edge) commands.removeEdge(edge)
+    }
+  }, [scene, controls, commands, isSelecting])
+
+  const { canvasGesture, groundGesture } = useCanvasGestures({ viewportValues, drag, onViewportSettle: viewport.saveViewport, onGroundTap: handleGroundTap })
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: viewportValues.x.get() }, { translateY: viewportValues.y.get() }, { scale: viewportValues.scale.get() }]
+  }))
+
+  return (
+    <GestureDetector gesture={canvasGesture}>
+      <View testID='map-canvas' collapsable={false} onLayout={viewport.handleLayout} style={styles.canvas}>
+        <GestureDetector gesture={groundGesture}>
+          <View collapsable={false} style={styles.ground}>
+            <DottedGround viewportValues={viewportValues} size={size} />
+          </View>
+        </GestureDetector>
+        <Animated.View style={[styles.content, contentStyle]}>
+          <MapContent
+            projectState={projectState}
+            scene={scene}
+            renderWindow={renderWindow}
+            drag={drag}
+            session={session}
+            selectedClipIds={selectedClipIds}
+            outlinedClipId={outlinedClipId}
+            focus={focus}
+            commands={commands}
+            onPressClip={onPressClip}
+            onOpenMenu={onOpenMenu}
+          />
+        </Animated.View>
+        {session && (
+          <DragOverlay session={session} scene={scene} clips={projectState.clips} viewportValues={viewportValues} drag={drag} size={size} tileScale={renderWindow.tileScale} />
+        )}
+      </View>
+    </GestureDetector>
+  )
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden' },
+  ground: { flex: 1 },
+  content: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none', transformOrigin: 'left top' }
+})

@@ -1,0 +1,81 @@
+// Everything that moves with the viewport, culled to the render window.
+
+import { memo, useEffect, useMemo } from 'react'
+import { useSelector } from 'react-redux'
+import { indexEdges } from '#src/project/chain.js'
+import { createDragTargets } from '../geometry/dragTargets.js'
+import { cullShapes, filterByAttachment } from '../geometry/scene.js'
+import { ClipNode } from './ClipNode.jsx'
+import { FocusOutline } from './FocusOutline.jsx'
+import { FrameLabel } from './FrameLabel.jsx'
+import { MovingNodes } from './MovingNodes.jsx'
+import { SoundingMarkers } from './SoundingMarkers.jsx'
+import { TileLayer } from './TileLayer.jsx'
+
+const NO_ITEMS = []
+
+/** The edge by which playback reached the current clip. */
+function selectActiveEdgeId ({ playback }, outgoingByClipId) {
+  const edge = outgoingByClipId.get(playback.previousClipId)
+  return edge && edge.toClipId === playback.currentClipId ? edge.id : null
+}
+
+export const MapContent = memo(function MapContent ({
+  projectState: { clips, edges }, scene, renderWindow, drag, session, selectedClipIds, outlinedClipId, focus, commands, onPressClip, onOpenMenu
+}) {
+  const { outgoingByClipId } = indexEdges(edges)
+  const activeEdgeId = useSelector((state) => selectActiveEdgeId(state, outgoingByClipId))
+  const isOverview = renderWindow.detailLevel === 'overview'
+  const isCompact = renderWindow.detailLevel !== 'full'
+  const isSelecting = selectedClipIds !== null
+  const movingClipIds = useMemo(() => session?.type === 'move' ? session.clips.map(({ id }) => id) : NO_ITEMS, [session])
+
+  const tileShapes = useMemo(() => {
+    const lines = movingClipIds.length > 0 ? filterByAttachment({ scene, clipIds: movingClipIds, isAttached: false }) : scene
+    return { edges: lines.edges, frames: lines.frames, nodes: isOverview ? scene.nodes : NO_ITEMS }
+  }, [scene, movingClipIds, isOverview])
+  const nodes = useMemo(() => isOverview ? NO_ITEMS : cullShapes(scene.nodes, renderWindow), [scene, renderWindow, isOverview])
+  const frames = useMemo(() => isCompact || isSelecting ? NO_ITEMS : cullShapes(scene.frames, renderWindow), [scene, renderWindow, isCompact, isSelecting])
+
+  useEffect(() => {
+    drag.targets.set(createDragTargets({ nodes, frames, hasHandles: !isCompact && !isSelecting }))
+  }, [drag, nodes, frames, isCompact, isSelecting])
+
+  // A drag's clips stay mounted when edge scrolling takes them out of the render window.
+  const mountedClips = new Set(nodes.map(({ clip }) => clip))
+  for (const { id } of session?.clips ?? NO_ITEMS) if (clips[id]) mountedClips.add(clips[id])
+
+  return (
+    <>
+      <TileLayer shapes={tileShapes} renderWindow={renderWindow} activeEdgeId={activeEdgeId} />
+      {frames.map((frame) => (
+        <FrameLabel
+          key={frame.layerGroup.id}
+          frame={frame}
+          isMoving={frame.layerGroup.clipIds.some((clipId) => movingClipIds.includes(clipId))}
+          onOpen={commands.openLayers}
+          onTogglePlaysWithChain={commands.togglePlaysWithChain}
+        />
+      ))}
+      {[...mountedClips].map((clip) => (
+        <ClipNode
+          key={clip.id}
+          clip={clip}
+          nextClipName={clips[outgoingByClipId.get(clip.id)?.toClipId]?.name}
+          isCompact={isCompact}
+          isChainStart={clip.id === scene.chainStartId}
+          isSelecting={isSelecting}
+          isSelected={isSelecting && selectedClipIds.includes(clip.id)}
+          isOutlined={clip.id === outlinedClipId}
+          isMoving={movingClipIds.includes(clip.id)}
+          onPress={onPressClip}
+          onOpenMenu={onOpenMenu}
+          onNudge={commands.nudgeClip}
+        />
+      ))}
+      {isOverview && <SoundingMarkers clips={clips} tileScale={renderWindow.tileScale} />}
+      {clips[focus.clipId] && <FocusOutline key={focus.requestCount} clip={clips[focus.clipId]} />}
+      {session?.type === 'move' && <MovingNodes clips={session.clips} chainStartId={scene.chainStartId} isCompact={isCompact} motion={drag.motion} />}
+    </>
+  )
+})

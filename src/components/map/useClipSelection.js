@@ -1,0 +1,16 @@
+// Multi-selection. `selectedClipIds` is null outside selection mode, and otherwise in the order of selection.
+
+import { useCallback, useMemo, useState } from 'react'
+
+export function useClipSelection (clips) {
+  const [clipIds, setClipIds] = useState(null)
+  // An undo or a collaborator may delete a selected clip.
+  const selectedClipIds = useMemo(() => clipIds?.filter((clipId) => clipId in clips) ?? null, [clipIds, clips])
+
+  const endSelection = useCallback(() => setClipIds(null), [])
+  const toggleSelection = useCallback((clipId) => {
+    setClipIds((currentIds) => currentIds.includes(clipId) ? currentIds.filter((id) => id !== clipId) : [...currentIds, clipId])
+  }, [])
+
+  return { selectedClipIds, startSelection: setClipIds, toggleSelection, endSelection }
+}
