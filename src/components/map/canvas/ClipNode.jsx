@@ -56,7 +56,7 @@ export const ClipNode = memo(function ClipNode ({
       />
       {!isCompact && !isSelecting && (
         <>
-          <View testID={`handle-${clip.id}`} collapsable={false} style={styles.handleTarget} />
+          <View testID={`handle-${clip.id}`} collapsable={false} style={styles.chainTarget} />
           <Touchable label={t('common.menuFor', { name: clip.name })} isDisabled={isMoving} onPress={handleOpenMenu} style={styles.menuButton}>
             <Icon icon={Ellipsis} size={15} color='onSurfaceVariant' />
           </Touchable>
@@ -68,7 +68,7 @@ export const ClipNode = memo(function ClipNode ({
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-  handleTarget: { position: 'absolute', ...HANDLE_TARGET },
+  chainTarget: { position: 'absolute', ...HANDLE_TARGET },
   menuButton: {
     position: 'absolute',
     right: -4,

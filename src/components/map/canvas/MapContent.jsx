@@ -23,6 +23,7 @@ function selectActiveEdgeId ({ playback }, outgoingByClipId) {
 export const MapContent = memo(function MapContent ({
   projectState: { clips, edges }, scene, renderWindow, drag, session, selectedClipIds, outlinedClipId, focus, commands, onPressClip, onOpenMenu
 }) {
+  const { openLayers, togglePlaysWithChain, nudgeClip } = commands
   const { outgoingByClipId } = indexEdges(edges)
   const activeEdgeId = useSelector((state) => selectActiveEdgeId(state, outgoingByClipId))
   const isOverview = renderWindow.detailLevel === 'overview'
@@ -53,8 +54,8 @@ export const MapContent = memo(function MapContent ({
           key={frame.layerGroup.id}
           frame={frame}
           isMoving={frame.layerGroup.clipIds.some((clipId) => movingClipIds.includes(clipId))}
-          onOpen={commands.openLayers}
-          onTogglePlaysWithChain={commands.togglePlaysWithChain}
+          onOpen={openLayers}
+          onTogglePlaysWithChain={togglePlaysWithChain}
         />
       ))}
       {[...mountedClips].map((clip) => (
@@ -70,7 +71,7 @@ export const MapContent = memo(function MapContent ({
           isMoving={movingClipIds.includes(clip.id)}
           onPress={onPressClip}
           onOpenMenu={onOpenMenu}
-          onNudge={commands.nudgeClip}
+          onNudge={nudgeClip}
         />
       ))}
       {isOverview && <SoundingMarkers clips={clips} tileScale={renderWindow.tileScale} />}
