@@ -1,10 +1,9 @@
 // The Map: a project's clips as nodes on a canvas, with the transport and toolbar.
 
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
-import { checkProjectAudio } from '#src/actions/playback.js'
 import { Page } from '#src/components/common/Page.jsx'
 import { ProgressDialog } from '#src/components/common/ProgressDialog.jsx'
 import { MapCanvas } from '#src/components/map/canvas/MapCanvas.jsx'
@@ -27,7 +26,6 @@ import { ImportProgress } from '#src/components/transfer/ImportProgress.jsx'
 import { useImportFiles } from '#src/hooks/useImportFiles.js'
 import { useStopPlaybackOnUnmount } from '#src/hooks/usePlayback.js'
 import { useProgressAction } from '#src/hooks/useProgressAction.js'
-import { useRunAction } from '#src/hooks/useRunAction.js'
 import { useStableCallback } from '#src/hooks/useStableCallback.js'
 import { paths } from '#src/paths.js'
 import { selectProjectState } from '#src/store/projects.js'
@@ -35,13 +33,11 @@ import { selectProjectState } from '#src/store/projects.js'
 function ProjectMap ({ projectState }) {
   const { t } = useTranslation()
   const navigate = useNavigate()
-  const runAction = useRunAction()
   const { project, clips, layerGroups } = projectState
   const projectId = project.id
   const scene = useMemo(() => createScene(projectState), [projectState])
   const isEmpty = scene.nodes.length === 0
   useStopPlaybackOnUnmount()
-  useEffect(() => { runAction(checkProjectAudio, { projectId }) }, [runAction, projectId])
 
   const focusClipId = useFocusClipId()
   const [focus, setFocus] = useState({ clipId: focusClipId, requestCount: 0 })
