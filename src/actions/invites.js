@@ -17,7 +17,13 @@ export async function createInvite (services, { projectId }) {
 
 /** Resolves with the invite that can still be used, or null. */
 export async function getInvite (services, { projectId }) {
-  return (await services.backend.call('getInvite', { projectId: getRemoteId(services, projectId) })).invite
+  try {
+    return (await services.backend.call('getInvite', { projectId: getRemoteId(services, projectId) })).invite
+  } catch (error) {
+    // A project that was just shared may not have reached the server yet.
+    if (error.code === 'sync.projectDeleted') return null
+    throw error
+  }
 }
 
 export async function revokeInvite (services, { projectId }) {

@@ -6,10 +6,9 @@ import { createInvite, getInvite, revokeInvite } from '#src/actions/invites.js'
 
 import { useBackendMutation, useBackendQuery } from './useBackendAction.js'
 
-/** `isOnServer` is false until the project has synchronised once; it cannot have an invite before that. */
-export function useInvite ({ projectId, isOnServer }) {
+export function useInvite ({ projectId, isShared }) {
   const queryClient = useQueryClient()
-  const { query, queryKey } = useBackendQuery('invite', getInvite, { projectId }, { enabled: isOnServer, gcTime: 0 })
+  const { query, queryKey } = useBackendQuery('invite', getInvite, { projectId }, { enabled: isShared, gcTime: 0 })
 
   async function storeInvite (invite) {
     await queryClient.cancelQueries({ queryKey })

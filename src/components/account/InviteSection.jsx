@@ -42,10 +42,10 @@ function ActiveInvite ({ invite, projectName, onRevoke }) {
   )
 }
 
-export function InviteSection ({ projectId, projectName, isOnServer, explanation }) {
+export function InviteSection ({ projectId, projectName, isShared, explanation }) {
   const { t } = useTranslation()
   const [isConfirmingRevocation, setIsConfirmingRevocation] = useState(false)
-  const { query, creation, revocation } = useInvite({ projectId, isOnServer })
+  const { query, creation, revocation } = useInvite({ projectId, isShared })
 
   function renderContent () {
     if (query.data) return <ActiveInvite invite={query.data} projectName={projectName} onRevoke={() => setIsConfirmingRevocation(true)} />
