@@ -59,6 +59,7 @@ export function createAudioReader ({ files, rebuildPeaks }) {
 
   const readSamples = async (range) => viewAsInt16(files.decodeBase64(await readBase64(range)))
 
+  // Resolves with the length that the peaks file is laid out for.
   async function verifyPeaks (audio) {
     const { finishedFrameCount } = await openPeaksFile({ files, filePath: audio.filePath }).readHeader()
     if (finishedFrameCount >= audio.frameCount) return finishedFrameCount
@@ -66,23 +67,20 @@ export function createAudioReader ({ files, rebuildPeaks }) {
     return (await rebuildPeaks(audio.filePath)).frameCount
   }
 
-  // Resolves with the length that the peaks file is laid out for. Concurrent reads share one rebuild.
-  function ensurePeaks (audio) {
-    const key = `${audio.filePath}:${audio.frameCount}`
-    if (!peaksChecksByKey.has(key)) peaksChecksByKey.set(key, verifyPeaks(audio).finally(() => peaksChecksByKey.delete(key)))
-    return peaksChecksByKey.get(key)
-  }
-
-  // The stored bins of one level that overlap the range.
+  // The stored bins of one level that overlap the range. A peaks file is verified once, and again after a failure.
   async function readLevel ({ audio, level, startFrame, frameCount }) {
     const framesPerBin = FRAMES_PER_BIN_BY_LEVEL[level]
     const binIndex = Math.floor(startFrame / framesPerBin)
-    return openPeaksFile({ files, filePath: audio.filePath }).readBins({
-      frameCount: await ensurePeaks(audio),
-      level,
-      binIndex,
-      binCount: Math.ceil((startFrame + frameCount) / framesPerBin) - binIndex
-    })
+    const binCount = Math.ceil((startFrame + frameCount) / framesPerBin) - binIndex
+    const key = `${audio.filePath}:${audio.frameCount}`
+    if (!peaksChecksByKey.has(key)) peaksChecksByKey.set(key, verifyPeaks(audio))
+    try {
+      return await openPeaksFile({ files, filePath: audio.filePath }).readBins({ frameCount: await peaksChecksByKey.get(key), level, binIndex, binCount })
+    } catch (error) {
+      peaksChecksByKey.delete(key)
+      await assertAudioIsIntact(audio)
+      throw error
+    }
   }
 
   async function readPeaks ({ binCount, ...range }) {

@@ -1,6 +1,84 @@
 export default {
+  title: 'Editor',
+  cannotOpen: 'Can’t edit this audio',
+  edited: 'Edited',
+  partCount_one: '{{count}} part',
+  partCount_other: '{{count}} parts',
+  partName: '{{name}} ({{number}})',
+  tempo: '{{bpm}} BPM',
+  playhead: 'Playhead',
+  length: 'Length',
+  selectionLength: 'Selection length {{time}}',
+  selectAll: 'Select all',
+  snapToBeats: 'Snap to beats',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  addMarker: 'Add marker',
+  removeMarker: 'Remove marker',
+  jumpBack: 'Previous marker or start',
+  jumpForward: 'Next marker or end',
+  edges: {
+    startFrame: { label: 'Start', name: 'Selection start', type: 'Start {{time}}, type a time', earlier: 'Move start earlier', later: 'Move start later' },
+    endFrame: { label: 'End', name: 'Selection end', type: 'End {{time}}, type a time', earlier: 'Move end earlier', later: 'Move end later' }
+  },
+  time: 'Time',
+  timeHint: 'Seconds, such as 6.5, or minutes and seconds, such as 1:06.5',
+  timeErrors: {
+    invalidTime: 'Type a time such as 6.5 or 1:06.5.',
+    pastClipEnd: 'The audio ends at {{time}}.',
+    startAfterEnd: 'The start must be before the end, {{time}}.',
+    endBeforeStart: 'The end must be after the start, {{time}}.'
+  },
+  set: 'Set',
+  toolbar: 'Editing tools',
+  tools: {
+    trim: { label: 'Trim', name: 'Trim' },
+    cut: { label: 'Cut', name: 'Cut' },
+    split: { label: 'Split', name: 'Split' },
+    copy: { label: 'Copy', name: 'Copy' },
+    paste: { label: 'Paste', name: 'Paste' },
+    trimSilence: { label: 'Trim silence', name: 'Trim silence' },
+    gain: { label: 'Gain', name: 'Gain' },
+    fadeIn: { label: 'Fade in', name: 'Fade in' },
+    fadeOut: { label: 'Fade out', name: 'Fade out' },
+    normalize: { label: 'Normalise', name: 'Normalise' },
+    trimToBars: { label: 'Whole bars', name: 'Trim to whole bars' },
+    effects: { label: 'Effects', name: 'Effects' }
+  },
+  apply: 'Apply',
+  cancelGain: 'Cancel gain',
+  gainClips: 'Will distort · {{gain}}',
+  saving: 'Saving',
+  savingMessage: 'The earlier version is kept until this finishes.',
+  discardTitle: 'Discard your edits?',
+  discardClipMessage: 'The clip stays as it was before you opened the Editor.',
+  discardTakeMessage: 'The take stays as you recorded it.',
+  keepEditing: 'Keep editing',
+  layout: {
+    title: 'Editing tools',
+    description: 'Drag the tools into the order you like, and switch off the ones you don’t use.',
+    moveUp: 'Move {{name}} up',
+    moveDown: 'Move {{name}} down',
+    show: 'Show {{name}}',
+    reset: 'Reset tools'
+  },
+  notices: {
+    copied: 'Copied. Paste it at the playhead, here or in another clip.',
+    split_one: 'Save will make {{count}} clip.',
+    split_other: 'Save will make {{count}} chained clips.',
+    noSilence: 'There is no silence at either end.'
+  },
   errors: {
     audioMissing: 'This clip’s audio is not on this device.',
-    audioDamaged: 'This clip’s audio file is damaged and can’t be read.'
+    audioDamaged: 'This clip’s audio file is damaged and can’t be read.',
+    clipNotFound: 'This clip is no longer in the project.',
+    takeNotFound: 'There is no take to trim. Record one first.',
+    clipboardUnavailable: 'The audio you copied is no longer available. Copy it again.',
+    selectionSilent: 'The selection is silent, so there is nothing to normalise.',
+    clipSilent: 'The whole clip is silent, so nothing would be left.',
+    tooLong: 'Pasting would make this clip longer than {{hourCount}} hours.',
+    storageFull: 'Storage full. Free up {{megabyteCount}} MB and save again. Your edits are still here.',
+    saveInProgress: 'Your edits are already being saved.',
+    saveFailed: 'Couldn’t save. The earlier version is unchanged and your edits are still here. Try again.'
   }
 }

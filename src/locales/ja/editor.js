@@ -1,6 +1,82 @@
 export default {
+  title: 'エディター',
+  cannotOpen: 'この音声は編集できません',
+  edited: '編集済み',
+  partCount_other: '{{count}}分割',
+  partName: '{{name}} ({{number}})',
+  tempo: '{{bpm}} BPM',
+  playhead: '再生位置',
+  length: '長さ',
+  selectionLength: '選択範囲の長さ {{time}}',
+  selectAll: 'すべて選択',
+  snapToBeats: '拍にスナップ',
+  zoomIn: '拡大',
+  zoomOut: '縮小',
+  addMarker: 'マーカーを追加',
+  removeMarker: 'マーカーを削除',
+  jumpBack: '前のマーカーまたは先頭へ',
+  jumpForward: '次のマーカーまたは末尾へ',
+  edges: {
+    startFrame: { label: '開始', name: '選択範囲の開始位置', type: '開始 {{time}}、時間を入力', earlier: '開始位置を前へ', later: '開始位置を後ろへ' },
+    endFrame: { label: '終了', name: '選択範囲の終了位置', type: '終了 {{time}}、時間を入力', earlier: '終了位置を前へ', later: '終了位置を後ろへ' }
+  },
+  time: '時間',
+  timeHint: '秒（例: 6.5）または 分:秒（例: 1:06.5）',
+  timeErrors: {
+    invalidTime: '6.5 や 1:06.5 のように入力してください。',
+    pastClipEnd: 'この音声は {{time}} までです。',
+    startAfterEnd: '終了位置（{{time}}）より前にしてください。',
+    endBeforeStart: '開始位置（{{time}}）より後にしてください。'
+  },
+  set: '設定',
+  toolbar: '編集ツール',
+  tools: {
+    trim: { label: 'トリム', name: 'トリム' },
+    cut: { label: 'カット', name: 'カット' },
+    split: { label: '分割', name: '分割' },
+    copy: { label: 'コピー', name: 'コピー' },
+    paste: { label: 'ペースト', name: 'ペースト' },
+    trimSilence: { label: '無音カット', name: '無音カット' },
+    gain: { label: 'ゲイン', name: 'ゲイン' },
+    fadeIn: { label: 'フェード\nイン', name: 'フェードイン' },
+    fadeOut: { label: 'フェード\nアウト', name: 'フェードアウト' },
+    normalize: { label: 'ノーマ\nライズ', name: 'ノーマライズ' },
+    trimToBars: { label: '小節で\nトリム', name: '小節でトリム' },
+    effects: { label: 'エフェクト', name: 'エフェクト' }
+  },
+  apply: '適用',
+  cancelGain: 'ゲインをキャンセル',
+  gainClips: '音割れします · {{gain}}',
+  saving: '保存中',
+  savingMessage: '完了するまで、編集前の音声はそのまま残ります。',
+  discardTitle: '編集を破棄しますか？',
+  discardClipMessage: 'クリップは編集前の状態のままになります。',
+  discardTakeMessage: 'テイクは録音したままの状態で残ります。',
+  keepEditing: '編集を続ける',
+  layout: {
+    title: '編集ツール',
+    description: 'ドラッグで並べ替えできます。使わないツールはオフにすると非表示になります。',
+    moveUp: '{{name}}を上へ',
+    moveDown: '{{name}}を下へ',
+    show: '{{name}}を表示',
+    reset: '初期設定に戻す'
+  },
+  notices: {
+    copied: 'コピーしました。ほかのクリップにもペーストできます。',
+    split_other: '保存すると、つながった{{count}}個のクリップになります。',
+    noSilence: '前後に無音はありません。'
+  },
   errors: {
     audioMissing: 'このクリップの音声がこの端末にありません。',
-    audioDamaged: 'このクリップの音声ファイルが壊れているため、読み込めません。'
+    audioDamaged: 'このクリップの音声ファイルが壊れているため、読み込めません。',
+    clipNotFound: 'このクリップはプロジェクトから削除されています。',
+    takeNotFound: 'トリムするテイクがありません。先に録音してください。',
+    clipboardUnavailable: 'コピーした音声が見つかりません。もう一度コピーしてください。',
+    selectionSilent: '選択範囲が無音のため、ノーマライズできません。',
+    clipSilent: 'クリップ全体が無音のため、カットできません。',
+    tooLong: 'クリップが{{hourCount}}時間を超えるため、ペーストできません。',
+    storageFull: '空き容量が足りません。{{megabyteCount}} MB 空けてから保存し直してください。編集内容は残っています。',
+    saveInProgress: '保存しています。',
+    saveFailed: '保存できませんでした。元の音声と編集内容は残っています。もう一度お試しください。'
   }
 }
