@@ -1,17 +1,19 @@
 // A row of mutually exclusive options.
 
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { BORDER_WIDTH, TOUCH_TARGET_SIZE, spacing } from '#src/styles/metrics.js'
 import { assertLabel } from './controlAccessibility.js'
 import { Text } from './Text.jsx'
 import { Touchable } from './Touchable.jsx'
 
-const MAX_LABEL_SCALE = 1.5
+// Above this font scale the options take the width of their text and wrap, so that no word is broken.
+const MAX_EQUAL_WIDTH_SCALE = 1.2
 
 export function SegmentedControl ({ label, isLabelVisible = false, options, value, onChange, isDisabled = false, style, testID }) {
   assertLabel('SegmentedControl', label)
   const { colors } = useAppTheme()
+  const hasEqualWidths = useWindowDimensions().fontScale <= MAX_EQUAL_WIDTH_SCALE
 
   function renderOption (option) {
     const isSelected = option.value === value
@@ -25,9 +27,9 @@ export function SegmentedControl ({ label, isLabelVisible = false, options, valu
         aria-checked={isSelected}
         isDisabled={isOptionDisabled}
         onPress={() => onChange(option.value)}
-        style={[styles.option, isSelected && { backgroundColor: isOptionDisabled ? colors.outline : colors.selected }]}
+        style={[styles.option, hasEqualWidths && styles.equalWidth, isSelected && { backgroundColor: isOptionDisabled ? colors.outline : colors.selected }]}
       >
-        <Text variant='bodySmall' align='center' isBold={isSelected} color={isSelected ? 'onSelected' : unselectedColor} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        <Text variant='bodySmall' align='center' isBold={isSelected} color={isSelected ? 'onSelected' : unselectedColor}>
           {option.label}
         </Text>
       </Touchable>
@@ -44,6 +46,7 @@ export function SegmentedControl ({ label, isLabelVisible = false, options, valu
 
 const styles = StyleSheet.create({
   control: { gap: spacing.sm },
-  options: { flexDirection: 'row', borderWidth: BORDER_WIDTH },
-  option: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', padding: spacing.xs }
+  options: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: BORDER_WIDTH },
+  equalWidth: { flexBasis: 0, paddingHorizontal: spacing.xs },
+  option: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingVertical: spacing.xs, paddingHorizontal: spacing.sm }
 })

@@ -38,7 +38,8 @@ test.each(['R&B <intro>', '$t(common.save)', '{{name}}', '$& $1'])('the name "%s
 
 test.each([
   [new AppError('common.storageFull', 'no space'), 'Storage full. Free up some space on this phone, then try again.'],
-  [Object.assign(new Error('write failed'), { code: 'ENOSPC' }), 'Storage full. Free up some space on this phone, then try again.'],
+  [Object.assign(new Error('write failed: ENOSPC (No space left on device)'), { code: 'RNFS' }), 'Storage full. Free up some space on this phone, then try again.'],
+  [Object.assign(new Error('The volume is out of space.'), { code: 'NSCocoaErrorDomain:640' }), 'Storage full. Free up some space on this phone, then try again.'],
   [new TypeError('value is undefined'), "That didn't work. Your recordings are safe, so try again."]
 ])('%p is explained to the user', (error, expectedMessage) => {
   expect(getErrorMessage(createTestI18n({ language: 'en' }).t, error)).toBe(expectedMessage)
