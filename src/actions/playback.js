@@ -42,8 +42,9 @@ const getProjectState = ({ store, library }, projectId) => selectProjectState(st
 
 /** isLooping overrides the project's Loop preference, here and in the other play actions. */
 export async function playClip (services, { projectId, clipId, startFrame, isLooping }) {
-  const { store, audioFiles } = services
+  const { store, audioFiles, sync } = services
   const clip = (await getProjectState(services, projectId)).clips[clipId]
+  sync.assertAudioAvailable({ projectId, clipIds: [clipId] })
   // The file may have been restored since it was flagged.
   if (clip && selectIsAudioUnavailable(store.getState(), clip)) {
     await audioFiles.assertAudioIsIntact(clip)

@@ -6,8 +6,8 @@ import { lruMemoize } from '@reduxjs/toolkit'
 import { createChainTimeline, createClipTimeline, createLayerTimeline } from '#src/audio/projectTimelines.js'
 import { createTimeline } from '#src/audio/timeline.js'
 import { selectProjectState } from './projects.js'
+import { selectDownloadingClipIds } from './sync.js'
 
-const NO_CLIP_IDS = {}
 const EMPTY_TIMELINE = { ...createTimeline({ regions: [] }), skippedClipIds: [] }
 
 // The playing source and the one that the transport offers are selected alternately.
@@ -33,12 +33,12 @@ const getLayerTimeline = memoize((projectState, groupId, soloClipIds, crossfadeM
  * main chain. The timeline is empty when the source no longer exists. projectState overrides the stored state.
  */
 export function selectSourceTimeline (state, source, projectState = selectProjectState(state, source.projectId)) {
-  const { type, clipId = null, groupId } = source
+  const { type, projectId, clipId = null, groupId } = source
   if (!projectState || (clipId !== null && !projectState.clips[clipId])) return EMPTY_TIMELINE
 
   const { crossfadeMs } = state.settings
   const { unavailableFilePaths, soloClipIds, bypassedClipId } = state.playback
-  const skippedFilePaths = getSkippedFilePaths(projectState.clips, unavailableFilePaths, NO_CLIP_IDS)
+  const skippedFilePaths = getSkippedFilePaths(projectState.clips, unavailableFilePaths, selectDownloadingClipIds(state, projectId))
   if (type === 'clip') return getClipTimeline(projectState.clips[clipId], clipId === bypassedClipId, crossfadeMs, skippedFilePaths)
   if (type === 'chain') return getChainTimeline(projectState, clipId, crossfadeMs, skippedFilePaths)
   return projectState.layerGroups[groupId] ? getLayerTimeline(projectState, groupId, soloClipIds, crossfadeMs, skippedFilePaths) : EMPTY_TIMELINE

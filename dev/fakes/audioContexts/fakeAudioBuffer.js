@@ -2,7 +2,7 @@
 
 import { createFakeBase64 } from '#dev/fakes/fakeBase64.js'
 
-const RENDER_QUANTUM_FRAME_COUNT = 128
+export const RENDER_QUANTUM_FRAME_COUNT = 128
 const { toByteArray } = createFakeBase64()
 
 export class AudioBuffer {
@@ -21,6 +21,12 @@ export class AudioBuffer {
 
 export const listChannelData = (buffer) =>
   Array.from({ length: buffer.numberOfChannels }, (_, channel) => buffer.getChannelData(channel))
+
+export function createEngineBuffer ({ engineContext, channelData, paddingFrameCount = 0 }) {
+  const engineBuffer = engineContext.createBuffer(channelData.length, paddingFrameCount + channelData[0].length, engineContext.sampleRate)
+  channelData.forEach((samples, channel) => engineBuffer.copyToChannel(samples, channel, paddingFrameCount))
+  return engineBuffer
+}
 
 export async function decodePCMInBase64 (base64, sampleRate, numberOfChannels) {
   const bytes = toByteArray(base64)

@@ -1,21 +1,24 @@
 // react-native-audio-api's nodes over a Web Audio engine. Each throws on usage that the phone's engine gets wrong.
 // A node reaches the engine only through commands, so that the manual clock can record and replay them.
 
-import { listChannelData } from './fakeAudioBuffer.js'
+import { createEngineBuffer, listChannelData } from './fakeAudioBuffer.js'
 
 // Members that the real package does not have are keyed by symbols.
 export const ENGINE = Symbol('engine')
 export const COUNT_GRAPH_OPERATION = Symbol('countGraphOperation')
+const CHANNEL_DATA = Symbol('channelData')
 const VALIDATE_INPUT = Symbol('validateInput')
 
 const MAX_PENDING_EVENT_COUNT = 64
 
 class AudioParam {
   #eventTimes = []
+  #getValue
 
-  constructor (node, name) {
+  constructor ({ node, name, value }) {
     this.node = node
     this.name = name
+    this.#getValue = () => value
   }
 
   #scheduleEvent (time, addEvent) {
@@ -38,7 +41,13 @@ class AudioParam {
   }
 
   setTargetAtTime (target, startTime, timeConstant) {
-    return this.#scheduleEvent(startTime, (parameter, time) => parameter.setTargetAtTime(target, time, timeConstant))
+    const startValue = this.#getValue(startTime)
+    this.#getValue = (time) => target + (startValue - target) * Math.exp((startTime - time) / timeConstant)
+    return this.#scheduleEvent(startTime, (parameter, time) => {
+      // In a replay the event lies ahead of the clock, and node-web-audio-api applies it early unless another event precedes it.
+      if (this.node.context[ENGINE].isReplayed) parameter.setValueAtTime(startValue, time)
+      parameter.setTargetAtTime(target, time, timeConstant)
+    })
   }
 }
 
@@ -53,7 +62,7 @@ export class AudioNode {
       for (const [name, value] of Object.entries(parameterValues)) engineNode[name].value = value
       engineNodes.set(this, engineNode)
     })
-    for (const name of Object.keys(parameterValues)) this[name] = new AudioParam(this, name)
+    for (const [name, value] of Object.entries(parameterValues)) this[name] = new AudioParam({ node: this, name, value })
   }
 
   [VALIDATE_INPUT] () {}
@@ -103,17 +112,11 @@ export class StereoPannerNode extends AudioNode {
 }
 
 // The phone copies a buffer at assignment and does not resample it.
-function assignBuffer ({ node, buffer, properties }) {
-  const { sampleRate } = node.context
+function copyChannelData ({ context: { sampleRate }, buffer }) {
   if (buffer.sampleRate !== sampleRate) {
     throw new Error(`Buffer sampleRate ${buffer.sampleRate} differs from the context's ${sampleRate}; the phone does not resample`)
   }
-  const channelData = listChannelData(buffer).map((samples) => samples.slice())
-  node.context[ENGINE].runCommand((engineContext, engineNodes) => {
-    const engineBuffer = engineContext.createBuffer(channelData.length, channelData[0].length, sampleRate)
-    channelData.forEach((samples, channel) => engineBuffer.copyToChannel(samples, channel))
-    Object.assign(engineNodes.get(node), { ...properties, buffer: engineBuffer })
-  })
+  return listChannelData(buffer).map((samples) => samples.slice())
 }
 
 export class ConvolverNode extends AudioNode {
@@ -128,7 +131,10 @@ export class ConvolverNode extends AudioNode {
 
   set buffer (buffer) {
     this.#buffer = buffer
-    assignBuffer({ node: this, buffer, properties: { normalize: this.normalize } })
+    const { context, normalize } = this
+    const channelData = copyChannelData({ context, buffer })
+    context[ENGINE].runCommand((engineContext, engineNodes) =>
+      Object.assign(engineNodes.get(this), { normalize, buffer: createEngineBuffer({ engineContext, channelData }) }))
   }
 
   [VALIDATE_INPUT] () {
@@ -155,7 +161,7 @@ class AudioScheduledSourceNode extends AudioNode {
     if (!(when >= 0)) throw new RangeError(`when must be a non-negative number, received ${when}`)
     if (rangeArguments.length > 0) throw new Error('start() received an offset or a duration; the phone loses the end of a late range')
     this.#hasStarted = true
-    this.context[ENGINE].startSource({ source: this, startFrame: this.#toFrame(when), frameCount: this.buffer?.length ?? Infinity })
+    this.context[ENGINE].startSource({ source: this, startFrame: this.#toFrame(when), channelData: this[CHANNEL_DATA] })
   }
 
   stop (when = 0) {
@@ -182,6 +188,6 @@ export class AudioBufferSourceNode extends AudioScheduledSourceNode {
   set buffer (buffer) {
     if (this.#buffer !== null) throw new Error('The buffer can only be set once')
     this.#buffer = buffer
-    assignBuffer({ node: this, buffer })
+    this[CHANNEL_DATA] = copyChannelData({ context: this.context, buffer })
   }
 }

@@ -2,6 +2,7 @@
 // replays them in an OfflineAudioContext to produce the samples that a listener would have heard.
 
 import { listChannelData, toDestinationOutput } from './fakeAudioBuffer.js'
+import { startEngineSource } from './webAudioEngine.js'
 
 export function createManualEngine ({ webAudio, sampleRate }) {
   const commands = []
@@ -17,8 +18,8 @@ export function createManualEngine ({ webAudio, sampleRate }) {
     }
   }
 
-  function startSource ({ source, startFrame, frameCount }) {
-    playbackRanges.set(source, { startFrame, endFrame: startFrame + frameCount })
+  function startSource ({ source, startFrame, channelData }) {
+    playbackRanges.set(source, { startFrame, endFrame: startFrame + (channelData?.[0].length ?? Infinity), channelData })
     pendingSources.add(source)
   }
 
@@ -65,7 +66,7 @@ export function createManualEngine ({ webAudio, sampleRate }) {
     }
     for (const [source, range] of playbackRanges) {
       if (range.endFrame <= range.startFrame) continue
-      engineNodes.get(source).start(range.startFrame / sampleRate)
+      startEngineSource({ engineContext, engineSource: engineNodes.get(source), ...range })
       const isStoppedEarly = range.endFrame < range.startFrame + (source.buffer?.length ?? Infinity)
       if (isStoppedEarly) engineNodes.get(source).stop(range.endFrame / sampleRate)
     }
@@ -74,6 +75,7 @@ export function createManualEngine ({ webAudio, sampleRate }) {
   }
 
   return {
+    isReplayed: true,
     getCurrentTime: () => currentFrame / sampleRate,
     runCommand: (command) => commands.push(command),
     connect: (node, destination) => connections.push({ node, destination, startFrame: currentFrame }),
