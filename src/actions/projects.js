@@ -19,15 +19,6 @@ export function createProject ({ library, clock, generateId }, { name }) {
   return library.createProject({ project: createProjectEntity({ id: generateId(), name: name.trim(), now: clock.now() }) })
 }
 
-/** Resolves with the id of the Inbox, loaded. */
-export async function ensureInbox ({ library, clock, generateId, i18n }) {
-  const projectId = await library.findOrCreateInbox(
-    createProjectEntity({ id: generateId(), name: i18n.t('project.inbox'), now: clock.now(), isInbox: true, hasDefaultName: true })
-  )
-  await library.loadProject(projectId)
-  return projectId
-}
-
 export async function updateProjectPreferences ({ store, database }, { projectId, fields }) {
   // A screen saves its viewport as it closes, which may be because the project was deleted.
   if (!store.getState().projects.summaries[projectId]) return

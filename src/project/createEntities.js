@@ -1,8 +1,7 @@
 // New entities with their default values.
 
 import { AUDIO_DESCRIPTOR_FIELDS, CLIP_COLORS } from '@riffatlas/functions/shared/entities.js'
-
-import { pickFields } from '#src/objects.js'
+import { pickFields } from '@riffatlas/functions/shared/syncProtocol.js'
 
 export const LOCAL_PROJECT_FIELDS = { ownerUserId: null, remoteId: null, syncState: 'local' }
 

@@ -2,10 +2,10 @@
 // `defineCommand` lets it be written as edits to a draft, and reports their net effect.
 
 import { CLIP_AUDIO_FIELDS, LAYER_FIELDS } from '@riffatlas/functions/shared/entities.js'
+import { pickFields } from '@riffatlas/functions/shared/syncProtocol.js'
 import isEqual from 'fast-deep-equal'
 
 import { AppError } from '#src/errors.js'
-import { pickFields } from '#src/objects.js'
 import { createStateEditor, getEntity, getEntityKey } from './projectState.js'
 
 const LINKED_FIELDS = { clip: CLIP_AUDIO_FIELDS, layerGroup: LAYER_FIELDS }
@@ -49,6 +49,7 @@ export function defineCommand (editDraft) {
       generateId,
       purchases,
       projectId: projectState.project.id,
+      previousState: projectState,
       get state () { return editor.getState() },
       get,
       find: editor.getEntity,

@@ -1,8 +1,8 @@
 // What Recently Deleted holds: deleted clips, and audio that was replaced.
 
 import { CLIP_AUDIO_FIELDS } from '@riffatlas/functions/shared/entities.js'
+import { pickFields } from '@riffatlas/functions/shared/syncProtocol.js'
 
-import { pickFields } from '#src/objects.js'
 import { defineCommand } from './defineCommand.js'
 import { findPositionInDraft, insertClip } from './draftEdits.js'
 import { isPositionFree } from './placement.js'

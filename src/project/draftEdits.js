@@ -2,11 +2,13 @@
 // and group rules true: one edge in, one edge out, one group of two or more.
 
 import { CLIP_COLORS } from '@riffatlas/functions/shared/entities.js'
+import { findStructureRepairs } from '@riffatlas/functions/shared/structureRules.js'
 
-import { getChainStartId, indexEdges } from './chain.js'
+import { getChainClipIds, getChainStartId, indexEdges, isClipChained } from './chain.js'
 import { createClip } from './createEntities.js'
 import { getLayers, toLayerFields } from './layerGroups.js'
 import { findFreePosition } from './placement.js'
+import { listEntities } from './projectState.js'
 
 function findNewestClip (clips) {
   return clips.reduce((newest, clip) => (clip.createdAt > newest.createdAt || (clip.createdAt === newest.createdAt && clip.y >= newest.y)) ? clip : newest, clips[0])
@@ -37,8 +39,9 @@ export function removeEdgesWhere (draft, predicate) {
 
 /** Stores the current start, so that it stays with its chain when others are made. */
 export function recordChainStart (draft) {
-  const clipId = getChainStartId(draft.state)
-  const { chainStart } = draft.state
+  const { chainStart, edges } = draft.state
+  const remainingClipId = getChainClipIds(draft.previousState).find((clipId) => isClipChained(edges, clipId))
+  const clipId = getChainStartId(chainStart.isUserSelected ? draft.state : { ...draft.state, chainStart: { ...chainStart, clipId: remainingClipId } })
   draft.update('chainStart', draft.projectId, { clipId, isUserSelected: chainStart.isUserSelected && clipId === chainStart.clipId })
 }
 
@@ -77,22 +80,9 @@ export function removeFromLayerGroups (draft, clipIds) {
 
 /** Removes the edges and layers that name a missing clip or repeat an earlier one. */
 export function repairReferences (draft) {
-  const { clips, edges, layerGroups } = draft.state
-  const fromClipIds = new Set()
-  const toClipIds = new Set()
-  for (const { id, fromClipId, toClipId } of Object.values(edges)) {
-    if (fromClipId in clips && toClipId in clips && !fromClipIds.has(fromClipId) && !toClipIds.has(toClipId)) {
-      fromClipIds.add(fromClipId)
-      toClipIds.add(toClipId)
-    } else {
-      draft.remove('edge', id)
-    }
-  }
-
-  const groupedClipIds = new Set()
-  for (const group of Object.values(layerGroups)) {
-    const layers = getLayers(group).filter(({ clipId }) => clipId in clips && !groupedClipIds.has(clipId))
-    if (layers.length < group.clipIds.length) setLayers(draft, group.id, layers)
-    if (layers.length > 1) layers.forEach(({ clipId }) => groupedClipIds.add(clipId))
+  const { state, now } = draft
+  const entities = listEntities(state).map(({ entityType, entity }) => ({ entityType, value: entity }))
+  for (const { entity, fields } of findStructureRepairs({ entities, isClipLive: (clipId) => clipId in state.clips, now })) {
+    draft.update(entity.entityType, entity.value.id, fields)
   }
 }

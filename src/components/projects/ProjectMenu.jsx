@@ -58,7 +58,7 @@ export function ProjectMenu ({ summary }) {
         {role !== 'editor' && <ListRow icon={Pencil} label={t('common.rename')} onPress={() => setOverlayName('rename')} />}
         <ListRow icon={CopyPlus} label={t('common.duplicate')} onPress={startDuplicate} />
         <ListRow icon={FileArchive} label={t('home.exportZip')} isDisabled={summary.clipCount === 0} onPress={openExport} />
-        <ListRow icon={Users} label={t('home.shareProject')} onPress={() => navigate(paths.share({ projectId }))} />
+        {!summary.isInbox && <ListRow icon={Users} label={t('home.shareProject')} onPress={() => navigate(paths.share({ projectId }))} />}
         <ListRow icon={role === 'editor' ? LogOut : Trash} label={t(`home.deletion.${role}.action`)} isDanger hasDivider={false} onPress={() => setOverlayName('delete')} />
       </BottomSheet>
       <NameDialog isVisible={overlayName === 'rename'} title={t('home.renameProject')} initialName={name} onSubmit={submitName} onCancel={closeOverlay} />

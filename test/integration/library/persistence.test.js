@@ -1,6 +1,7 @@
 import { seedAudio } from '#dev/seed.js'
-import { ensureInbox, updateProjectPreferences } from '#src/actions/projects.js'
+import { updateProjectPreferences } from '#src/actions/projects.js'
 import { updateSettings } from '#src/actions/settings.js'
+import { ensureInbox } from '#src/library/ensureInbox.js'
 import { chainClipsInOrder } from '#src/project/commands/chain.js'
 import { deleteClips, moveClips, updateClip } from '#src/project/commands/clips.js'
 import { layerClips } from '#src/project/commands/layers.js'

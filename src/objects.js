@@ -1,1 +1,0 @@
-export const pickFields = (object, fields) => Object.fromEntries(fields.map((field) => [field, object[field]]))
