@@ -2,7 +2,7 @@
 // original, so repeating an interrupted call makes no second copy.
 
 import { ensureInbox } from '#src/library/ensureInbox.js'
-import { pickFields } from '#src/objects.js'
+import { pickFields } from '@riffatlas/functions/shared/syncProtocol.js'
 import { addClip } from '#src/project/commands/clips.js'
 import { toValidName } from '#src/project/names.js'
 import { getEntity } from '#src/project/projectState.js'
