@@ -74,7 +74,7 @@ export const scenes = {
   'share-signed-out': (phone) => openShare(phone, { user: null }),
   'share-first-invite': (phone) => openShare(phone),
   'share-uploading': (phone) => openShare(phone, {
-    status: { syncState: 'syncing', upload: { name: 'High harmony', ratio: 0.62, number: 2, clipCount: 3 } }
+    status: { syncState: 'syncing', upload: { name: 'High harmony', ratio: 0.62, number: 2, count: 3 } }
   }),
   'share-offline': (phone) => openShare(phone, {
     status: { syncState: 'syncing', waitingReason: 'offline', pendingOpCount: 2 },

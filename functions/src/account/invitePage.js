@@ -9,7 +9,7 @@ const STRINGS = {
     lead: 'Listen, add your own clips and build the song together in Riff Atlas.',
     codeLabel: 'Invite code',
     open: 'Open in Riff Atlas',
-    help: 'Don’t have the app on this device? Install Riff Atlas, choose “Join a project” and enter this code. An invite works for 7 days.',
+    help: 'Don’t have the app on this device? Install Riff Atlas, choose “Join with code” and enter this code. An invite works for 7 days.',
     invalidTitle: 'This link is incomplete',
     invalidLead: 'Check that you copied the whole link, or ask for a new invite.'
   },
@@ -18,7 +18,7 @@ const STRINGS = {
     lead: 'Riff Atlas でクリップを聴いたり追加したりして、一緒に曲を作りましょう。',
     codeLabel: '招待コード',
     open: 'Riff Atlas で開く',
-    help: 'アプリをお持ちでない場合は、Riff Atlas をインストールし、「プロジェクトに参加」でこのコードを入力してください。招待の有効期間は7日間です。',
+    help: 'アプリをお持ちでない場合は、Riff Atlas をインストールし、「コードで参加」でこのコードを入力してください。招待の有効期間は7日間です。',
     invalidTitle: 'リンクが正しくありません',
     invalidLead: 'リンク全体をコピーしたか確認するか、新しい招待を送ってもらってください。'
   }

@@ -52,7 +52,7 @@ export default {
     revokeTitle: 'Revoke this invite?',
     revokeMessage: 'Its code and link stop working. People who have already joined stay in the project.',
     revokeConfirm: 'Revoke',
-    message: 'Join “{{projectName}}” on Riff Atlas:\n{{url}}\n\nOr choose “Join a project” in the app and enter {{code}}. The invite works until {{expiryDate}}.'
+    message: 'Join “{{projectName}}” on Riff Atlas:\n{{url}}\n\nOr choose “Join with code” in the app and enter {{code}}. The invite works until {{expiryDate}}.'
   },
   members: {
     title: 'Members {{memberCount}}',

@@ -52,7 +52,7 @@ export default {
     revokeTitle: 'この招待を取り消しますか？',
     revokeMessage: 'コードとリンクが使えなくなります。参加済みのメンバーはそのまま残ります。',
     revokeConfirm: '取り消す',
-    message: 'Riff Atlas のプロジェクト「{{projectName}}」に招待します。\n{{url}}\n\nアプリの「プロジェクトに参加」でコード {{code}} を入力しても参加できます（{{expiryDate}}まで有効）。'
+    message: 'Riff Atlas のプロジェクト「{{projectName}}」に招待します。\n{{url}}\n\nアプリの「コードで参加」でコード {{code}} を入力しても参加できます（{{expiryDate}}まで有効）。'
   },
   members: {
     title: 'メンバー {{memberCount}}',
