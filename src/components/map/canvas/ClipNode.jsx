@@ -21,9 +21,12 @@ const NUDGE_OFFSETS = {
   moveDown: { x: 0, y: NUDGE_DISTANCE }
 }
 
-/** `isMoving` hides the node while its copy is dragged. It stays mounted, because it holds the touch. */
+/**
+ * `selectionNumber` counts from 1 in the order of selection, and is 0 when unselected.
+ * `isMoving` hides the node while its copy is dragged; it stays mounted, because it holds the touch.
+ */
 export const ClipNode = memo(function ClipNode ({
-  clip, nextClipName, isCompact, isChainStart, isSelecting, isSelected, isOutlined, isMoving, onPress, onOpenMenu, onNudge
+  clip, nextClipName, isCompact, isChainStart, isSelecting, selectionNumber, isOutlined, isMoving, isDragTarget, onPress, onOpenMenu, onNudge
 }) {
   const { t } = useTranslation()
   const audioStatus = useSelector((state) => selectAudioStatus(state, clip))
@@ -32,22 +35,22 @@ export const ClipNode = memo(function ClipNode ({
   const handleOpenMenu = () => onOpenMenu(clip.id)
 
   return (
-    <View style={[getNodeFrameStyle(clip), isMoving && styles.hidden]}>
+    <View collapsable={false} style={[getNodeFrameStyle(clip), isMoving && styles.hidden]}>
       <NodeCard
         clip={clip}
         audioStatus={audioStatus}
         isCompact={isCompact}
         isChainStart={isChainStart}
         isSounding={isSounding}
-        isSelected={isSelected}
+        selectionNumber={selectionNumber}
         isOutlined={isOutlined}
       />
       <Touchable
         testID={`node-${clip.id}`}
         label={[clip.name, ...description].join(', ')}
         role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelecting ? isSelected : undefined}
-        isDisabled={isMoving}
+        aria-checked={isSelecting ? selectionNumber > 0 : undefined}
+        isDisabled={isDragTarget}
         onPress={() => onPress(clip.id)}
         onLongPress={isSelecting ? undefined : handleOpenMenu}
         accessibilityActions={Object.keys(NUDGE_OFFSETS).map((name) => ({ name, label: t(`map.nudge.${name}`) }))}
@@ -57,7 +60,7 @@ export const ClipNode = memo(function ClipNode ({
       {!isCompact && !isSelecting && (
         <>
           <View testID={`handle-${clip.id}`} collapsable={false} style={styles.chainTarget} />
-          <Touchable label={t('common.menuFor', { name: clip.name })} isDisabled={isMoving} onPress={handleOpenMenu} style={styles.menuButton}>
+          <Touchable label={t('common.menuFor', { name: clip.name })} isDisabled={isDragTarget} onPress={handleOpenMenu} style={styles.menuButton}>
             <Icon icon={Ellipsis} size={15} color='onSurfaceVariant' />
           </Touchable>
         </>

@@ -1,5 +1,5 @@
-// The dot grid behind the map. One canvas-high picture is drawn once, then
-// shifted by less than a cell and scaled by less than two to follow the viewport.
+// The dot grid behind the map. It is drawn once, then shifted by less than a
+// cell and scaled within one factor of two to follow the viewport.
 
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
@@ -9,6 +9,7 @@ import { useAppTheme } from '#src/hooks/useAppTheme.js'
 
 const DOT_SPACING = 22
 const DOT_SIZE = 1.5
+const MIN_GRID_SCALE = 0.75
 
 function getGridOffset (translation, spacing) {
   'worklet'
@@ -17,13 +18,13 @@ function getGridOffset (translation, spacing) {
 
 export const DottedGround = memo(function DottedGround ({ viewportValues, size }) {
   const { colors } = useAppTheme()
-  const width = size.width + DOT_SPACING
-  const height = size.height + DOT_SPACING
+  const width = size.width / MIN_GRID_SCALE + DOT_SPACING
+  const height = size.height / MIN_GRID_SCALE + DOT_SPACING
   const rowPaths = Array.from({ length: Math.ceil(height / DOT_SPACING) }, (_, rowIndex) => `M0 ${rowIndex * DOT_SPACING + DOT_SIZE}h${width}`)
 
   const animatedStyle = useAnimatedStyle(() => {
     const scale = viewportValues.scale.get()
-    const gridScale = scale / 2 ** Math.floor(Math.log2(scale))
+    const gridScale = scale / 2 ** Math.floor(Math.log2(scale / MIN_GRID_SCALE))
     const spacing = DOT_SPACING * gridScale
     return {
       transform: [

@@ -33,10 +33,11 @@ function AnimatedLines ({ paths, edgeStyle, frameStyle }) {
   )
 }
 
-function getAttachedShapes ({ scene, clips, movingClips }) {
-  const { edges, frames } = filterByAttachment({ scene, clipIds: movingClips.map(({ id }) => id), isAttached: true })
+function getAttachedShapes ({ scene, clips, session }) {
+  const { edges, frames } = filterByAttachment({ scene, clipIdSet: new Set(session.previewClips.map(({ id }) => id)), isAttached: true })
+  const movingClipsById = new Map(session.clips.map((clip) => [clip.id, clip]))
   function getAnchor (clipId) {
-    const movingClip = movingClips.find(({ id }) => id === clipId)
+    const movingClip = movingClipsById.get(clipId)
     const { x, y } = movingClip ?? clips[clipId]
     return { x, y, isMoving: Boolean(movingClip) }
   }
@@ -46,8 +47,8 @@ function getAttachedShapes ({ scene, clips, movingClips }) {
   }
 }
 
-function MoveLines ({ scene, clips, movingClips, viewportValues, drag, lineStyles }) {
-  const shapes = useMemo(() => getAttachedShapes({ scene, clips, movingClips }), [scene, clips, movingClips])
+function MoveLines ({ scene, clips, session, viewportValues, drag, lineStyles }) {
+  const shapes = useMemo(() => getAttachedShapes({ scene, clips, session }), [scene, clips, session])
   const paths = useDerivedValue(() => {
     const viewport = readViewport(viewportValues)
     const { offset } = drag.motion.get()
@@ -91,7 +92,7 @@ export function DragOverlay ({ session, scene, clips, viewportValues, drag, size
       <Svg width={size.width} height={size.height}>
         {session.type === 'chain'
           ? <ChainLines sourceClip={session.clips[0]} viewportValues={viewportValues} drag={drag} />
-          : <MoveLines scene={scene} clips={clips} movingClips={session.clips} viewportValues={viewportValues} drag={drag} lineStyles={lineStyles} />}
+          : <MoveLines scene={scene} clips={clips} session={session} viewportValues={viewportValues} drag={drag} lineStyles={lineStyles} />}
       </Svg>
     </View>
   )

@@ -17,7 +17,7 @@ const OVERVIEW_TAP_SCALE = 0.75
 
 export function MapCanvas ({ projectState, scene, viewport, commands, selectedClipIds, outlinedClipId, focus, onPressClip, onOpenMenu }) {
   const { values: viewportValues, size, renderWindow, controls } = viewport
-  const { drag, session } = useDrag({ projectState, selectedClipIds, onMove: commands.moveClips, onChain: commands.chainClips })
+  const { drag, session } = useDrag({ projectState, selectedClipIds, renderWindow, onMove: commands.moveClips, onChain: commands.chainClips })
   const isSelecting = selectedClipIds !== null
 
   const handleGroundTap = useCallback(({ point, viewport: tappedViewport }) => {
@@ -34,6 +34,11 @@ export function MapCanvas ({ projectState, scene, viewport, commands, selectedCl
     transform: [{ translateX: viewportValues.x.get() }, { translateY: viewportValues.y.get() }, { scale: viewportValues.scale.get() }]
   }))
 
+  // Moving edges stay under the nodes, like those at rest. A new edge is drawn over them.
+  const dragOverlay = (
+    <DragOverlay session={session} scene={scene} clips={projectState.clips} viewportValues={viewportValues} drag={drag} size={size} tileScale={renderWindow.tileScale} />
+  )
+
   return (
     <GestureDetector gesture={canvasGesture}>
       <View testID='map-canvas' collapsable={false} onLayout={viewport.handleLayout} style={styles.canvas}>
@@ -42,6 +47,7 @@ export function MapCanvas ({ projectState, scene, viewport, commands, selectedCl
             <DottedGround viewportValues={viewportValues} size={size} />
           </View>
         </GestureDetector>
+        {session?.type === 'move' && dragOverlay}
         <Animated.View style={[styles.content, contentStyle]}>
           <MapContent
             projectState={projectState}
@@ -57,9 +63,7 @@ export function MapCanvas ({ projectState, scene, viewport, commands, selectedCl
             onOpenMenu={onOpenMenu}
           />
         </Animated.View>
-        {session && (
-          <DragOverlay session={session} scene={scene} clips={projectState.clips} viewportValues={viewportValues} drag={drag} size={size} tileScale={renderWindow.tileScale} />
-        )}
+        {session?.type === 'chain' && dragOverlay}
       </View>
     </GestureDetector>
   )

@@ -29,10 +29,10 @@ export const MapContent = memo(function MapContent ({
   const isOverview = renderWindow.detailLevel === 'overview'
   const isCompact = renderWindow.detailLevel !== 'full'
   const isSelecting = selectedClipIds !== null
-  const movingClipIds = useMemo(() => session?.type === 'move' ? session.clips.map(({ id }) => id) : NO_ITEMS, [session])
+  const movingClipIds = useMemo(() => new Set(session?.type === 'move' ? session.clips.map(({ id }) => id) : NO_ITEMS), [session])
 
   const tileShapes = useMemo(() => {
-    const lines = movingClipIds.length > 0 ? filterByAttachment({ scene, clipIds: movingClipIds, isAttached: false }) : scene
+    const lines = movingClipIds.size > 0 ? filterByAttachment({ scene, clipIdSet: movingClipIds, isAttached: false }) : scene
     return { edges: lines.edges, frames: lines.frames, nodes: isOverview ? scene.nodes : NO_ITEMS }
   }, [scene, movingClipIds, isOverview])
   const nodes = useMemo(() => isOverview ? NO_ITEMS : cullShapes(scene.nodes, renderWindow), [scene, renderWindow, isOverview])
@@ -42,9 +42,9 @@ export const MapContent = memo(function MapContent ({
     drag.targets.set(createDragTargets({ nodes, frames, hasHandles: !isCompact && !isSelecting }))
   }, [drag, nodes, frames, isCompact, isSelecting])
 
-  // A drag's clips stay mounted when edge scrolling takes them out of the render window.
+  // The node that holds the touch stays mounted when edge scrolling takes it out of the render window.
   const mountedClips = new Set(nodes.map(({ clip }) => clip))
-  for (const { id } of session?.clips ?? NO_ITEMS) if (clips[id]) mountedClips.add(clips[id])
+  if (clips[session?.targetId]) mountedClips.add(clips[session.targetId])
 
   return (
     <>
@@ -53,7 +53,7 @@ export const MapContent = memo(function MapContent ({
         <FrameLabel
           key={frame.layerGroup.id}
           frame={frame}
-          isMoving={frame.layerGroup.clipIds.some((clipId) => movingClipIds.includes(clipId))}
+          isMoving={frame.layerGroup.clipIds.some((clipId) => movingClipIds.has(clipId))}
           onOpen={openLayers}
           onTogglePlaysWithChain={togglePlaysWithChain}
         />
@@ -66,9 +66,10 @@ export const MapContent = memo(function MapContent ({
           isCompact={isCompact}
           isChainStart={clip.id === scene.chainStartId}
           isSelecting={isSelecting}
-          isSelected={isSelecting && selectedClipIds.includes(clip.id)}
+          selectionNumber={isSelecting ? selectedClipIds.indexOf(clip.id) + 1 : 0}
           isOutlined={clip.id === outlinedClipId}
-          isMoving={movingClipIds.includes(clip.id)}
+          isMoving={movingClipIds.has(clip.id)}
+          isDragTarget={clip.id === session?.targetId}
           onPress={onPressClip}
           onOpenMenu={onOpenMenu}
           onNudge={nudgeClip}
@@ -76,7 +77,7 @@ export const MapContent = memo(function MapContent ({
       ))}
       {isOverview && <SoundingMarkers clips={clips} tileScale={renderWindow.tileScale} />}
       {clips[focus.clipId] && <FocusOutline key={focus.requestCount} clip={clips[focus.clipId]} />}
-      {session?.type === 'move' && <MovingNodes clips={session.clips} chainStartId={scene.chainStartId} isCompact={isCompact} motion={drag.motion} />}
+      {session?.type === 'move' && <MovingNodes clips={session.previewClips} chainStartId={scene.chainStartId} isCompact={isCompact} motion={drag.motion} />}
     </>
   )
 })

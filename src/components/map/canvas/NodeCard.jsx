@@ -32,17 +32,22 @@ function StartTag () {
   )
 }
 
-export function NodeCard ({ clip, audioStatus, isCompact, isChainStart, isSounding, isSelected, isOutlined }) {
+export function NodeCard ({ clip, audioStatus, isCompact, isChainStart, isSounding, selectionNumber = 0, isOutlined }) {
   const { colors } = useAppTheme()
   const Face = isCompact ? CompactNodeFace : NodeFace
   return (
     <View style={styles.container} aria-hidden>
-      {(isSelected || isOutlined) && <SelectionOutline />}
+      {(selectionNumber > 0 || isOutlined) && <SelectionOutline />}
       <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
-        <Face clip={clip} audioStatus={audioStatus} isSounding={isSounding} isSelected={isSelected} />
+        <Face clip={clip} audioStatus={audioStatus} isSounding={isSounding} />
       </View>
       {isSounding && <View style={[styles.soundingOutline, { borderColor: colors.primary }]} />}
       {isChainStart && <StartTag />}
+      {selectionNumber > 0 && (
+        <View style={[styles.selectionTag, { backgroundColor: colors.selected }]}>
+          <Text variant='meta' color='onSelected' isBold maxFontSizeMultiplier={1}>{selectionNumber}</Text>
+        </View>
+      )}
       {!isCompact && <View style={[styles.handle, { backgroundColor: colors.surface, borderColor: colors.onSurface }]} />}
     </View>
   )
@@ -53,6 +58,7 @@ const styles = StyleSheet.create({
   card: { flex: 1, borderWidth: BORDER_WIDTH },
   soundingOutline: { ...StyleSheet.absoluteFill, borderWidth: 2 },
   selectionOutline: { position: 'absolute', inset: -5, borderWidth: 2, pointerEvents: 'none' },
+  selectionTag: { position: 'absolute', right: -5, bottom: -5, minWidth: 24, height: 22, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
   startTag: {
     position: 'absolute',
     left: 0,

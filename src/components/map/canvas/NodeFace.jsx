@@ -1,6 +1,5 @@
 // What a node shows inside its border: name, waveform, duration and badges.
 
-import Check from 'lucide-react-native/icons/check'
 import CloudDownload from 'lucide-react-native/icons/cloud-download'
 import Star from 'lucide-react-native/icons/star'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -16,7 +15,7 @@ import { useClipProgress } from '#src/hooks/usePlayhead.js'
 import { NODE_WIDTH } from '#src/project/placement.js'
 
 /** A node has a fixed size on the map, so zooming enlarges its text instead of the font scale. */
-export const MAX_NODE_FONT_SCALE = 1.15
+const MAX_NODE_FONT_SCALE = 1.15
 
 const PADDING = 9
 const WAVEFORM_WIDTH = NODE_WIDTH - 2 * (PADDING + 1)
@@ -53,7 +52,7 @@ function AudioStatus ({ audioStatus }) {
   )
 }
 
-export function NodeFace ({ clip, audioStatus, isSounding, isSelected }) {
+export function NodeFace ({ clip, audioStatus, isSounding }) {
   const { t } = useTranslation()
   const { clipColors } = useAppTheme()
   const badges = [clip.repeatCount > 1 && `×${clip.repeatCount}`, clip.effects && t('map.effectsBadge')].filter(Boolean)
@@ -64,7 +63,6 @@ export function NodeFace ({ clip, audioStatus, isSounding, isSelected }) {
           {clip.name}
         </Text>
         {clip.isFavorite && <Icon icon={Star} size={11} color='onSurfaceVariant' isFilled />}
-        {isSelected && <Icon icon={Check} size={14} />}
       </View>
       {audioStatus === 'available'
         ? (

@@ -50,9 +50,9 @@ export function cullShapes (shapes, rectangle) {
   return shapes.filter(({ bounds }) => intersectsRectangle(bounds, rectangle))
 }
 
-/** Selects the edges and frames that touch one of `clipIds`, or with `isAttached` false, the others. */
-export function filterByAttachment ({ scene, clipIds, isAttached }) {
-  const includesAny = (candidateIds) => candidateIds.some((clipId) => clipIds.includes(clipId))
+/** Selects the edges and frames that touch a clip in `clipIdSet`, or with `isAttached` false, the others. */
+export function filterByAttachment ({ scene, clipIdSet, isAttached }) {
+  const includesAny = (candidateIds) => candidateIds.some((clipId) => clipIdSet.has(clipId))
   return {
     edges: scene.edges.filter(({ edge }) => includesAny([edge.fromClipId, edge.toClipId]) === isAttached),
     frames: scene.frames.filter(({ layerGroup }) => includesAny(layerGroup.clipIds) === isAttached)
