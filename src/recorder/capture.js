@@ -1,0 +1,103 @@
+// One period of recording, from Record to the next pause. Every periodic check is driven by the
+// microphone's buffers, because Android suspends timers in the background.
+
+import { convertToInt16 } from '#src/audio/samples.js'
+import { showNotice } from '#src/store/notices.js'
+
+import { createSynchronization } from './synchronization.js'
+
+const BUFFERS_PER_ROUTE_CHECK = 2
+const BUFFERS_PER_STORAGE_CHECK = 10
+
+/**
+ * `onProgress({ isKept })` follows each buffer. `onProblem(name)` asks the owner to stop, and
+ * `onRouteChange()` to call `restart`; the owner serialises those calls with its other operations.
+ */
+export function createCapture ({ services, limits, recordingSession, storage, monitor, clickTrack, backing, metronome, onProgress, onProblem, onRouteChange }) {
+  const { platform: { audioSession, microphone, device }, store } = services
+  const synchronization = createSynchronization({ settings: store.getState().settings, storage, clickTrack, backing, metronome })
+  let subscriptions = []
+  let route = null
+  let bufferCount = 0
+
+  const isStorageFull = async () => await device.getFreeByteCount() < limits.minFreeByteCount
+
+  async function reportWriteFailure () {
+    onProblem(await isStorageFull() ? 'storageFull' : 'writeFailed')
+  }
+
+  async function checkStorage () {
+    if (await isStorageFull()) onProblem('storageFull')
+  }
+
+  function checkRoute (currentRoute) {
+    if (!route || currentRoute.deviceKey === route.deviceKey) return
+    route = currentRoute
+    onRouteChange()
+  }
+
+  function appendSamples (alignedSamples) {
+    const startFrame = storage.getFrameCount()
+    const samples = alignedSamples.subarray(0, Math.max(0, limits.maxFrameCount - startFrame))
+    if (samples.length === 0) return
+    monitor.addTakeSamples({ samples, startFrame })
+    const changedFields = synchronization.getChangedFields()
+    if (changedFields) storage.update(changedFields).catch(reportWriteFailure)
+    storage.append(convertToInt16(samples)).catch(reportWriteFailure)
+    if (storage.getFrameCount() >= limits.maxFrameCount) onProblem('lengthLimit')
+  }
+
+  function handleSamples ({ aligner, samples }) {
+    const alignedSamples = aligner.alignSamples({ samples, currentFileFrameCount: storage.getFrameCount() })
+    const isKept = alignedSamples.length > 0
+    if (isKept) appendSamples(alignedSamples)
+    else monitor.addDroppedSamples(samples)
+    onProgress({ isKept })
+    bufferCount++
+    if (bufferCount % BUFFERS_PER_ROUTE_CHECK === 0) audioSession.refreshRoute().then(checkRoute)
+    if (bufferCount % BUFFERS_PER_STORAGE_CHECK === 0) checkStorage()
+  }
+
+  async function startMicrophone () {
+    const aligner = synchronization.getAligner()
+    await microphone.start({ onSamples: (samples) => handleSamples({ aligner, samples }), onError: () => onProblem('recorderError') })
+    route = await audioSession.refreshRoute()
+  }
+
+  return {
+    hasPunchIn: synchronization.hasPunchIn,
+
+    // On iOS, starting the context or the recorder restarts their shared engine, so sound is scheduled last.
+    async start () {
+      clickTrack.stop()
+      recordingSession.begin()
+      subscriptions = [
+        audioSession.subscribeToRouteChanges((change) => checkRoute(change.route)),
+        audioSession.subscribeToRecordingPause(() => onProblem(null))
+      ]
+      if (synchronization.usesContext) await clickTrack.acquire()
+      await startMicrophone()
+      await synchronization.start(route)
+      recordingSession.keepRunningInBackground()
+        .catch(() => store.dispatch(showNotice({ messageKey: 'recorder.errors.backgroundUnavailable' })))
+    },
+
+    /** Reopens the input with the new device's format. The notification stays, so this works in the background. */
+    async restart () {
+      await microphone.stop()
+      synchronization.restart(route)
+      await startMicrophone()
+    },
+
+    changeMetronome: (nextMetronome) => synchronization.changeMetronome({ metronome: nextMetronome, route }),
+
+    async stop () {
+      subscriptions.forEach((unsubscribe) => unsubscribe())
+      route = null
+      await microphone.stop()
+      await backing?.stop()
+      clickTrack.release()
+      await recordingSession.end()
+    }
+  }
+}
