@@ -1,0 +1,308 @@
+import { seedAudio, seedChain, seedClip, seedLayerGroup, seedProject } from '#dev/seed.js'
+import {
+  addTakeMarker, discardTake, leaveRecorder, openTake, pauseTake, playTake, prepareTakeForEditing, quickRecord, recordIfPermitted,
+  recordTake, redoTake, saveTake
+} from '#src/actions/recording.js'
+import { createRecorder } from '#src/recorder/createRecorder.js'
+import { TAKE_LIMITS } from '#src/recorder/takeLimits.js'
+import { capturePlayback } from '#test/support/playback.js'
+import { feedCounter, getAudioControls, getTake, inspectCounter, launchRecorder, listAllClips, waitForTake } from '#test/support/recording.js'
+import { waitUntil } from '#test/support/waitUntil.js'
+
+async function startQuickRecord (state) {
+  const app = await launchRecorder({ state })
+  await quickRecord(app.services)
+  return app
+}
+
+async function saveAndInspect (app) {
+  const { projectId, clipId } = await saveTake(app.services)
+  return inspectCounter(app, (await app.services.library.loadProject(projectId)).clips[clipId])
+}
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+  test('a take that was paused and resumed has every frame once, the final partial buffers included', async () => {
+    const app = await startQuickRecord({ os })
+    feedCounter(app, { frameCount: 10000 })
+    await pauseTake(app.services)
+    await recordTake(app.services)
+    feedCounter(app, { startFrame: 10000, frameCount: 7000 })
+
+    expect(await saveAndInspect(app)).toEqual({ frameCount: 17000, firstWrongFrame: -1 })
+  })
+
+  test('an interruption pauses the take and says why, and Record appends to it', async () => {
+    const app = await startQuickRecord({ os })
+    feedCounter(app, { frameCount: 10000 })
+
+    app.device.state.set({ isInterrupted: true })
+    await waitForTake(app, { status: 'paused', problem: 'interrupted' })
+    app.device.state.set({ isInterrupted: false })
+    expect(getAudioControls(app).isRecording()).toBe(false)
+    await recordTake(app.services)
+    feedCounter(app, { startFrame: 10000, frameCount: 5000 })
+
+    expect(await saveAndInspect(app)).toEqual({ frameCount: 15000, firstWrongFrame: -1 })
+  })
+
+  test('a route change reopens the input, so that the rest of the take keeps its speed', async () => {
+    const app = await startQuickRecord({ os })
+    const start = jest.spyOn(app.device.platform.microphone, 'start')
+    feedCounter(app, { frameCount: 10000 })
+
+    app.device.state.set({ earphones: 'bluetooth' })
+    await waitUntil(() => start.mock.calls.length === 1)
+    feedCounter(app, { startFrame: 10000, frameCount: 20000 })
+
+    expect(getTake(app).status).toBe('recording')
+    expect(await saveAndInspect(app)).toEqual({ frameCount: 30000, firstWrongFrame: -1 })
+  })
+
+  test('a blocked microphone creates no file, and recording starts once it has been allowed in Settings', async () => {
+    const app = await startQuickRecord({ os, microphonePermission: 'blocked' })
+    expect(getTake(app)).toMatchObject({ status: 'ready', permission: 'blocked' })
+    expect(app.device.listFiles()).toEqual([])
+
+    app.device.state.set({ microphonePermission: 'granted' })
+    await recordIfPermitted(app.services)
+
+    expect(getTake(app)).toMatchObject({ status: 'recording', permission: 'granted' })
+  })
+})
+
+test('the first Quick Record asks for the microphone and then records', async () => {
+  const app = await startQuickRecord({ microphonePermission: 'denied' })
+
+  expect(getTake(app).status).toBe('recording')
+})
+
+test('Quick Record starts the microphone before it reads or writes any storage', async () => {
+  const app = await launchRecorder()
+  const callCount = app.device.calls.length
+  const callCountsAtStart = []
+  const { microphone } = app.device.platform
+  const { start } = microphone
+  microphone.start = (listeners) => callCountsAtStart.push(app.device.calls.length) && start(listeners)
+
+  await quickRecord(app.services)
+
+  expect(callCountsAtStart).toEqual([callCount])
+})
+
+test('iOS records in measurement mode without the Bluetooth microphone, and returns to playback afterwards', async () => {
+  const app = await startQuickRecord({ os: 'ios' })
+  const { getSession } = getAudioControls(app)
+  expect(getSession().options).toEqual({ iosCategory: 'playAndRecord', iosMode: 'measurement', iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'] })
+
+  await pauseTake(app.services)
+
+  expect(getSession()).toMatchObject({ options: { iosCategory: 'playback', iosMode: 'default' }, hasAudioFocus: false })
+})
+
+test('Android shows the recording notification until its Pause button is pressed', async () => {
+  const app = await startQuickRecord({ os: 'android' })
+  const { getSession, pressRecordingNotificationPause } = getAudioControls(app)
+  app.device.state.set({ appState: 'background' })
+  feedCounter(app, { frameCount: 10000 })
+  expect(getSession().recordingNotification).toMatchObject({ title: 'Recording', pauseActionTitle: 'Pause' })
+
+  pressRecordingNotificationPause()
+
+  await waitForTake(app, { status: 'paused', problem: null, audio: { frameCount: 10000 } })
+  expect(getSession().recordingNotification).toBeNull()
+})
+
+test('recording stops under 200 MB free and keeps the take', async () => {
+  const app = await startQuickRecord()
+  app.device.state.set({ freeByteCount: 199e6 })
+
+  feedCounter(app, { frameCount: 48000 })
+
+  await waitForTake(app, { status: 'paused', problem: 'storageFull' })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 48000, firstWrongFrame: -1 })
+})
+
+test('recording is refused under 200 MB free', async () => {
+  const app = await startQuickRecord({ freeByteCount: 199e6 })
+
+  expect(getTake(app)).toMatchObject({ status: 'ready', problem: 'storageFull' })
+  expect(getAudioControls(app).isRecording()).toBe(false)
+})
+
+test('a take that was paused twice saves with less free space than its own size', async () => {
+  const app = await startQuickRecord()
+  for (const startFrame of [0, 96000]) {
+    feedCounter(app, { startFrame, frameCount: 96000 })
+    await pauseTake(app.services)
+    await recordTake(app.services)
+  }
+  feedCounter(app, { startFrame: 192000, frameCount: 1000 })
+  app.device.state.set({ freeByteCount: 20000 })
+
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 193000, firstWrongFrame: -1 })
+})
+
+test('a failed append pauses the take and is retried, so that it leaves no gap', async () => {
+  const app = await startQuickRecord()
+  app.device.failAtCall({ callNumber: 3, matches: ({ methodName }) => methodName === 'write' })
+
+  feedCounter(app, { frameCount: 20000 })
+
+  await waitForTake(app, { status: 'paused', problem: 'writeFailed' })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 20000, firstWrongFrame: -1 })
+})
+
+test('a recorder error keeps what was captured', async () => {
+  const app = await startQuickRecord()
+  feedCounter(app, { frameCount: 10000 })
+
+  getAudioControls(app).emitRecorderError('Stream closed')
+
+  await waitForTake(app, { status: 'paused', problem: 'recorderError' })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 10000, firstWrongFrame: -1 })
+})
+
+test('a microphone that fails to start is reported, and releases the audio session', async () => {
+  const app = await launchRecorder()
+  getAudioControls(app).failNextStart('Failed to start stream')
+
+  await quickRecord(app.services)
+
+  expect(getTake(app)).toMatchObject({ status: 'ready', problem: 'startFailed' })
+  expect(getAudioControls(app).getSession().hasAudioFocus).toBe(false)
+})
+
+test('a take warns before its length limit, stops exactly at it and cannot be resumed', async () => {
+  const app = await launchRecorder()
+  app.services.recorder = createRecorder(app.services, { limits: { ...TAKE_LIMITS, warningFrameCount: 9000, maxFrameCount: 20000 } })
+  await quickRecord(app.services)
+
+  feedCounter(app, { frameCount: 10000 })
+  expect(getTake(app)).toMatchObject({ status: 'recording', isNearLimit: true })
+  feedCounter(app, { startFrame: 10000, frameCount: 20000 })
+  await waitForTake(app, { status: 'paused' })
+  await recordTake(app.services)
+
+  expect(getTake(app)).toMatchObject({ status: 'paused', problem: 'lengthLimit' })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 20000, firstWrongFrame: -1 })
+})
+
+test('Redo take keeps nothing of the first attempt, not even its final buffer', async () => {
+  const app = await startQuickRecord()
+  getAudioControls(app).feedTone({ durationSeconds: 1 })
+
+  await redoTake(app.services)
+  feedCounter(app, { frameCount: 6000 })
+
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 6000, firstWrongFrame: -1 })
+  expect(app.device.listFiles().filter((path) => path.endsWith('.wav'))).toHaveLength(1)
+})
+
+test('pressing Save twice creates one clip', async () => {
+  const app = await startQuickRecord()
+  feedCounter(app, { frameCount: 6000 })
+
+  await Promise.all([saveTake(app.services), saveTake(app.services)])
+
+  expect(await listAllClips(app)).toHaveLength(1)
+})
+
+test('Discard removes the file and the record', async () => {
+  const app = await startQuickRecord()
+  feedCounter(app, { frameCount: 10000 })
+
+  await discardTake(app.services)
+
+  expect(app.device.listFiles()).toEqual([])
+  expect(await app.services.database.listKeys('take/')).toEqual([])
+})
+
+test('a take is offered for recovery when the Recorder closes without a decision', async () => {
+  const app = await startQuickRecord()
+  feedCounter(app, { frameCount: 10000 })
+
+  await leaveRecorder(app.services)
+
+  expect(app.services.store.getState().recorder).toMatchObject({ take: null, recoveredTakes: [{ frameCount: 10000 }] })
+})
+
+test('markers are saved at the frames where they were added', async () => {
+  const app = await startQuickRecord()
+  feedCounter(app, { frameCount: 9216 })
+  await addTakeMarker(app.services)
+  feedCounter(app, { frameCount: 4608 })
+  await addTakeMarker(app.services)
+
+  await saveTake(app.services)
+
+  expect((await listAllClips(app))[0].markerFrames).toEqual([9216, 13824])
+})
+
+test('pure silence is reported after two seconds, until sound arrives', async () => {
+  const app = await startQuickRecord()
+  const { feedTone } = getAudioControls(app)
+
+  feedTone({ durationSeconds: 2.2, amplitude: 0 })
+  expect(getTake(app).isSilent).toBe(true)
+  feedTone({ durationSeconds: 0.2, amplitude: 0.001 })
+  expect(getTake(app).isSilent).toBe(false)
+})
+
+test('a paused take can be listened to', async () => {
+  const app = await startQuickRecord()
+  getAudioControls(app).feedSamples(new Float32Array(24000).fill(0.25))
+  await pauseTake(app.services)
+
+  await playTake(app.services)
+
+  const [left] = await capturePlayback(app, { durationMs: 400 })
+  expect(left[12000]).toBeCloseTo(0.25, 3)
+})
+
+test('a trimmed take replaces the original, and Record appends to it', async () => {
+  const app = await startQuickRecord()
+  getAudioControls(app).feedTone({ durationSeconds: 1 })
+  await prepareTakeForEditing(app.services)
+  const audio = await seedAudio(app.services, { frameCount: 3000, getSample: (frame) => frame / 32767 })
+
+  await app.services.recorder.replaceTakeAudio({ audio, tempo: null, markerFrames: [], trimmedStartFrameCount: 100 })
+  await recordTake(app.services)
+  feedCounter(app, { startFrame: 3000, frameCount: 5000 })
+
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 8000, firstWrongFrame: -1 })
+  expect(app.device.listFiles().filter((path) => path.startsWith('takes/'))).toEqual([])
+})
+
+test('a take whose project was deleted is saved to the Inbox', async () => {
+  const app = await launchRecorder()
+  const projectId = await seedProject(app.services)
+  await openTake(app.services, { projectId })
+  await recordTake(app.services)
+  feedCounter(app, { frameCount: 6000 })
+  await app.services.library.deleteProject(projectId)
+
+  await saveTake(app.services)
+
+  expect(await app.services.library.loadSummaries()).toMatchObject([{ isInbox: true, clipCount: 1 }])
+})
+
+test('Re-record replaces the audio of a clip and keeps its edge and group, as one undo step', async () => {
+  const app = await launchRecorder()
+  const { services } = app
+  const projectId = await seedProject(services)
+  const clipIds = [(await seedClip(services, { projectId, name: 'Verse' })).id, (await seedClip(services, { projectId })).id]
+  await seedChain(services, { projectId, clipIds })
+  await seedLayerGroup(services, { projectId, clipIds })
+  const before = await services.library.loadProject(projectId)
+  await openTake(services, { projectId, replaceClipId: clipIds[0] })
+  await recordTake(services)
+  feedCounter(app, { frameCount: 6000 })
+
+  await saveTake(services)
+
+  const after = await services.library.loadProject(projectId)
+  expect(after.clips[clipIds[0]]).toMatchObject({ name: 'Verse', frameCount: 6000 })
+  expect([after.edges, after.layerGroups]).toEqual([before.edges, before.layerGroups])
+  await services.library.undo(projectId)
+  expect((await services.library.loadProject(projectId)).clips).toEqual(before.clips)
+})
