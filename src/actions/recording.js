@@ -2,6 +2,7 @@
 
 import { throwIfAborted } from '#src/audio/abort.js'
 import { AppError } from '#src/errors.js'
+import { ensureInbox } from '#src/library/ensureInbox.js'
 import { requireLayerCapacity } from '#src/project/layerGroups.js'
 import { getTakeName } from '#src/recorder/commitTake.js'
 import { createBacking, createTakeTimeline, getBackingLayers } from '#src/recorder/takeTimelines.js'
@@ -10,7 +11,7 @@ import { selectProjectState } from '#src/store/projects.js'
 import { isCapturing, selectTake } from '#src/store/recorder.js'
 
 import { playTimeline, stopPlayback } from './playback.js'
-import { ensureInbox, updateProjectPreferences } from './projects.js'
+import { updateProjectPreferences } from './projects.js'
 
 export const LISTEN_BACK_OWNER = 'take'
 

@@ -6,7 +6,6 @@ import { showNotice } from '#src/store/notices.js'
 
 import { createSynchronization } from './synchronization.js'
 
-const BUFFERS_PER_ROUTE_CHECK = 2
 const BUFFERS_PER_STORAGE_CHECK = 10
 
 /**
@@ -53,9 +52,9 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
     if (isKept) appendSamples(alignedSamples)
     else monitor.addDroppedSamples(samples)
     onProgress({ isKept })
-    bufferCount++
-    if (bufferCount % BUFFERS_PER_ROUTE_CHECK === 0) audioSession.refreshRoute().then(checkRoute)
-    if (bufferCount % BUFFERS_PER_STORAGE_CHECK === 0) checkStorage()
+    // Android has no route event, and its input has the wrong format until the recorder is restarted.
+    audioSession.refreshRoute()
+    if (++bufferCount % BUFFERS_PER_STORAGE_CHECK === 0) checkStorage()
   }
 
   async function startMicrophone () {

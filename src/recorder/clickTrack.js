@@ -22,7 +22,7 @@ export function createClickTrack ({ services: { platform: { audioOutput, audioSe
 
   function handleBeat (beat) {
     onBeat(beat)
-    // Android has no route event.
+    // Covers Android, which has no route event, and a change of the output setting.
     audioSession.refreshRoute().then(applyRoute)
   }
 

@@ -13,7 +13,7 @@ import { SAMPLE_RATE } from '#src/audio/constants.js'
 import { Button } from '#src/components/common/Button.jsx'
 import { DisplayPanel } from '#src/components/common/DisplayPanel.jsx'
 import { Slider } from '#src/components/common/Slider.jsx'
-import { Text } from '#src/components/common/Text.jsx'
+import { LyricsPanel } from '#src/components/lyrics/LyricsPanel.jsx'
 import { formatPosition } from '#src/formatting/durations.js'
 import { useListenBack } from '#src/hooks/useListenBack.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
@@ -46,7 +46,7 @@ function LiveInput ({ take, lyrics }) {
     <>
       <TakeTimer frameCount={input.frameCount} isCompact={lyrics !== ''} />
       <LiveWaveform input={input} tempo={take.tempo} markerFrames={take.markerFrames} />
-      {lyrics !== '' && <View style={styles.lyrics}><Text>{lyrics}</Text></View>}
+      {lyrics !== '' && <View style={styles.lyrics}><LyricsPanel text={lyrics} /></View>}
       <LevelMeter {...(isLive ? input : {})} style={styles.meter} />
     </>
   )

@@ -17,9 +17,10 @@ async function saveRecoveredTakes (app) {
 }
 
 async function recordPausedTake (app, { frameCount }) {
-  await quickRecord(app.device.services)
+  const { services } = app.device
+  await quickRecord(services)
   feedCounter(app, { frameCount })
-  await pauseTake(app.device.services)
+  await pauseTake(services)
 }
 
 const inspectAllClips = async (app) => Promise.all((await listAllClips(app)).map((clip) => inspectCounter(app, clip)))

@@ -45,19 +45,6 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(await saveAndInspect(app)).toEqual({ frameCount: 15000, firstWrongFrame: -1 })
   })
 
-  test('a route change reopens the input, so that the rest of the take keeps its speed', async () => {
-    const app = await startQuickRecord({ os })
-    const start = jest.spyOn(app.device.platform.microphone, 'start')
-    feedCounter(app, { frameCount: 10000 })
-
-    app.device.state.set({ earphones: 'bluetooth' })
-    await waitUntil(() => start.mock.calls.length === 1)
-    feedCounter(app, { startFrame: 10000, frameCount: 20000 })
-
-    expect(getTake(app).status).toBe('recording')
-    expect(await saveAndInspect(app)).toEqual({ frameCount: 30000, firstWrongFrame: -1 })
-  })
-
   test('a blocked microphone creates no file, and recording starts once it has been allowed in Settings', async () => {
     const app = await startQuickRecord({ os, microphonePermission: 'blocked' })
     expect(getTake(app)).toMatchObject({ status: 'ready', permission: 'blocked' })
@@ -68,6 +55,34 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
     expect(getTake(app)).toMatchObject({ status: 'recording', permission: 'granted' })
   })
+})
+
+test('an iOS route change reopens the input and continues the take', async () => {
+  const app = await startQuickRecord({ os: 'ios' })
+  const start = jest.spyOn(app.device.platform.microphone, 'start')
+  feedCounter(app, { frameCount: 10000 })
+
+  app.device.state.set({ earphones: 'bluetooth' })
+  await waitUntil(() => start.mock.calls.length === 1)
+  feedCounter(app, { startFrame: 10000, frameCount: 20000 })
+
+  expect(getTake(app).status).toBe('recording')
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 30000, firstWrongFrame: -1 })
+})
+
+test('an Android route change is detected at the next buffer, so that the rest of the take keeps its speed', async () => {
+  const app = await startQuickRecord({ os: 'android' })
+  const start = jest.spyOn(app.device.platform.microphone, 'start')
+  feedCounter(app, { frameCount: 9000 })
+
+  app.device.state.set({ earphones: 'bluetooth' })
+  // The input has the wrong format by now, which halves these 432 frames and completes a buffer.
+  getAudioControls(app).feedSamples(Float32Array.from({ length: 432 }, (_, index) => (9000 + index / 2) / 32767))
+  await waitUntil(() => start.mock.calls.length === 1)
+  feedCounter(app, { startFrame: 9216, frameCount: 20000 })
+
+  expect(getAudioControls(app).getSession().recordingNotification).not.toBeNull()
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 29216, firstWrongFrame: -1 })
 })
 
 test('the first Quick Record asks for the microphone and then records', async () => {
