@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { pausePlayback } from '#src/actions/playback.js'
@@ -13,7 +13,7 @@ import { SAMPLE_RATE } from '#src/audio/constants.js'
 import { Button } from '#src/components/common/Button.jsx'
 import { DisplayPanel } from '#src/components/common/DisplayPanel.jsx'
 import { Slider } from '#src/components/common/Slider.jsx'
-import { LyricsPanel } from '#src/components/lyrics/LyricsPanel.jsx'
+import { Text } from '#src/components/common/Text.jsx'
 import { formatPosition } from '#src/formatting/durations.js'
 import { useListenBack } from '#src/hooks/useListenBack.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
@@ -46,7 +46,7 @@ function LiveInput ({ take, lyrics }) {
     <>
       <TakeTimer frameCount={input.frameCount} isCompact={lyrics !== ''} />
       <LiveWaveform input={input} tempo={take.tempo} markerFrames={take.markerFrames} />
-      {lyrics !== '' && <View style={styles.lyrics}><LyricsPanel text={lyrics} /></View>}
+      {lyrics !== '' && <ScrollView nestedScrollEnabled style={styles.lyrics}><Text variant='bodyLarge'>{lyrics}</Text></ScrollView>}
       <LevelMeter {...(isLive ? input : {})} style={styles.meter} />
     </>
   )
