@@ -9,6 +9,7 @@ import { createPlatform } from '#src/platform/createPlatform.js'
 import { seedDemoProject } from './demoProject.js'
 import { createFakeServiceFactories } from './fakes/createFakeServiceFactories.js'
 import { createFakeModules } from './fakes/createFakeModules.js'
+import { seedLargeProject } from './largeProject.js'
 import { createBrowserDeviceState } from './preview/browserDeviceState.js'
 import { createBrowserHost } from './preview/browserHost.js'
 import { createHostProxies, postToServer, requestServer } from './preview/serverClient.js'
@@ -24,7 +25,8 @@ async function startPreview () {
   const deviceState = createBrowserDeviceState({ deviceName, initialValues: { os: query.get('os') ?? 'ios', ...state } })
   const [hostModules, { backend }] = await Promise.all([createHostProxies({ deviceName, deviceState }), requestServer('settings')])
   const modules = createFakeModules({ deviceState, host: createBrowserHost({ deviceName }), hostModules })
-  const { App, services, router } = createApp({
+  const routerCreation = Promise.withResolvers()
+  const { App, services } = createApp({
     platform: createPlatform(modules),
     backendConfig: backendConfig ?? backend?.backendConfig ?? null,
     ...createFakeServiceFactories({ deviceState, hostModules })
@@ -32,15 +34,16 @@ async function startPreview () {
 
   if (fontScale !== 1) simulateFontScale(fontScale)
   AppRegistry.registerComponent('RiffAtlas', () => App)
-  AppRegistry.runApplication('RiffAtlas', { rootTag: document.getElementById('root') })
+  AppRegistry.runApplication('RiffAtlas', { rootTag: document.getElementById('root'), initialProps: { onRouterReady: routerCreation.resolve } })
 
+  const router = await routerCreation.promise
   globalThis.preview = {
     services,
     modules,
     deviceState,
     paths,
     router,
-    seed: { ...seed, seedDemoProject },
+    seed: { ...seed, seedDemoProject, seedLargeProject },
     navigate: (path) => router.navigate(path),
     openDemoProject: async () => router.navigate(paths.map(await seedDemoProject(services))),
     eraseDevice: () => postToServer('erase', { deviceName })

@@ -10,8 +10,10 @@ export const SCREEN_SIZES = {
 }
 
 // The first load includes Metro's cold build.
-const LOAD_TIMEOUT_MS = 300000
+const BUNDLE_TIMEOUT_MS = 300000
 const ACTION_TIMEOUT_MS = 20000
+// Logged by react-native-web whenever a Paper dialog opens.
+const BACK_HANDLER_WARNING = 'BackHandler is not supported on web'
 
 export async function openPhone ({
   browser,
@@ -41,7 +43,9 @@ export async function openPhone ({
   const pageErrors = []
   const consoleErrors = []
   page.on('pageerror', (error) => pageErrors.push(error))
-  page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()))
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !message.text().startsWith(BACK_HANDLER_WARNING)) consoleErrors.push(message.text())
+  })
 
   // Runs pageFunction(preview, argument) in the page.
   async function evaluate (pageFunction, argument) {
@@ -52,8 +56,10 @@ export async function openPhone ({
   async function load () {
     const failure = page.waitForEvent('pageerror', { timeout: 0 }).then((error) => { throw error })
     failure.catch(() => {})
+    const bundleResponse = page.waitForResponse(/\.bundle/, { timeout: BUNDLE_TIMEOUT_MS })
+    bundleResponse.catch(() => {})
     await page.goto(`${url}/preview?device=${deviceName}&screen${isProduction ? '&production' : ''}`, { waitUntil: 'commit' })
-    await Promise.race([failure, page.waitForFunction(() => globalThis.preview, null, { timeout: LOAD_TIMEOUT_MS })])
+    await Promise.race([failure, bundleResponse.then(() => page.waitForFunction(() => globalThis.preview))])
   }
 
   await load()

@@ -6,7 +6,8 @@ const TEXT_SELECTOR = '[dir="auto"], input, textarea'
 // react-native-web drops the scaling props, so they are read from the component that rendered the element.
 function getMaxScale (element) {
   const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))]
-  const props = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return].map((ancestor) => ancestor?.memoizedProps ?? {})
+  const props = []
+  for (let ancestor = fiber?.return; ancestor && typeof ancestor.type !== 'string'; ancestor = ancestor.return) props.push(ancestor.memoizedProps ?? {})
   return Math.min(...props.map(({ allowFontScaling, maxFontSizeMultiplier }) => (allowFontScaling === false ? 1 : maxFontSizeMultiplier || Infinity)))
 }
 

@@ -17,6 +17,7 @@ function resolveRequest (context, moduleName, platform) {
 
 export function createMetroConfig ({ port }) {
   return mergeConfig(releaseConfig, {
+    watchFolders: [releaseConfig.projectRoot],
     resolver: { platforms: ['android', 'ios', 'web'], resolveRequest },
     server: {
       port,

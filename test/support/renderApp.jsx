@@ -8,9 +8,9 @@ import { createTestDevice } from './createTestDevice.js'
 export async function renderApp ({ device, path } = {}) {
   device ??= await createTestDevice()
   if (device.services) await device.kill()
-  const { App, services } = createApp({ ...device.getAppParameters(), initialPath: path })
+  const { App, services } = createApp(device.getAppParameters())
   device.services = services
-  render(<App />)
+  render(<App {...path && { initialPath: path }} />)
   await waitFor(() => expect(screen.toJSON()).not.toBeNull())
   return { device, services }
 }
