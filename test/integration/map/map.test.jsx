@@ -1,0 +1,255 @@
+import { readFile, rm } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { seedProject } from '#dev/seed.js'
+import { updateProjectPreferences } from '#src/actions/projects.js'
+import { paths } from '#src/paths.js'
+import { moveClips } from '#src/project/commands/clips.js'
+import { selectProjectPreferences } from '#src/store/projectPreferences.js'
+import { setDownloadingClipIds } from '#src/store/sync.js'
+
+import { drag, openMap, pressControls, startDrag, tapGround } from './mapFixture.jsx'
+
+const FOUR_CLIPS = { A: [20, 40], B: [220, 40], C: [420, 40], D: [420, 400] }
+
+test('acceptance check 6: adding a fourth layer without the add-on opens the Store and keeps three clips', async () => {
+  const map = await openMap({ positions: FOUR_CLIPS, layers: ['A', 'B', 'C'] })
+  await pressControls('Menu for D', 'Add to layer group', 'A +2, locked')
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen()
+  expect(map.listLayerGroups()).toEqual([['A', 'B', 'C']])
+})
+
+test('acceptance check 8: a pasted node has its own file and lies next to the original', async () => {
+  const map = await openMap({ positions: { A: [20, 40] } })
+  await pressControls('Menu for A', 'Copy', 'Paste')
+  await screen.findByLabelText('Menu for A copy')
+  const [original, copy] = [map.getClip('A'), map.getClip('A copy')]
+  const readAudio = ({ filePath }) => readFile(join(map.device.documentsDirectory, filePath))
+  expect(copy).toMatchObject({ x: 216, y: 40 })
+  expect(copy.filePath).not.toBe(original.filePath)
+  expect((await readAudio(copy)).equals(await readAudio(original))).toBe(true)
+})
+
+test('an empty map says how to start', async () => {
+  await openMap({ positions: {} })
+  expect(screen.getByText('Record or import a clip to start')).toBeOnTheScreen()
+})
+
+describe('gestures', () => {
+  test('a dragged node stays under the finger through a remote move', async () => {
+    const map = await openMap()
+    const gesture = await startDrag({ from: [90, 80], to: [120, 280] })
+    const parameters = { positions: [{ clipId: map.clipIds.A, x: 500, y: 500 }] }
+    await act(() => map.services.library.commitChanges({ projectId: map.projectId, command: moveClips, parameters, isUndoable: false }))
+    expect(screen.getByTestId(`moving-node-${map.clipIds.A}`)).toHaveStyle({ left: 20, top: 40 })
+    await gesture.release()
+    await waitFor(() => expect(map.getClip('A')).toMatchObject({ x: 50, y: 240 }))
+  })
+
+  test('a cancelled drag moves nothing', async () => {
+    const map = await openMap()
+    await (await startDrag({ from: [90, 80], to: [120, 280] })).cancel()
+    await waitFor(() => expect(screen.queryByTestId(`moving-node-${map.clipIds.A}`)).toBeNull())
+    expect(map.getClip('A')).toMatchObject({ x: 20, y: 40 })
+  })
+
+  test('dragging a frame label moves the whole layer group', async () => {
+    const map = await openMap({ positions: { A: [100, 100], B: [400, 100] }, layers: ['A', 'B'] })
+    await drag({ from: [140, 84], to: [190, 184] })
+    await waitFor(() => expect([map.getClip('A'), map.getClip('B')]).toMatchObject([{ x: 150, y: 200 }, { x: 150, y: 290 }]))
+  })
+
+  test('an edge that closes a cycle is refused with its reason and a haptic', async () => {
+    const map = await openMap({ chain: ['A', 'B'] })
+    await drag({ from: [360, 80], to: [90, 80] })
+    expect(await screen.findByText(/Turn on Loop/)).toBeOnTheScreen()
+    expect([map.listEdges(), map.device.state.get().hapticTypes]).toEqual([['A>B'], ['notificationError']])
+  })
+
+  test('an edge may close a cycle while Loop is on', async () => {
+    const prepare = ({ services, projectId }) => updateProjectPreferences(services, { projectId, fields: { isLoopEnabled: true } })
+    const map = await openMap({ chain: ['A', 'B'], prepare })
+    await drag({ from: [360, 80], to: [90, 80] })
+    await waitFor(() => expect(map.listEdges()).toEqual(['A>B', 'B>A']))
+  })
+
+  test('tapping an edge removes it', async () => {
+    const map = await openMap({ chain: ['A', 'B'] })
+    await tapGround([195, 86])
+    await screen.findByText('“B” no longer follows “A”.')
+    expect(map.listEdges()).toEqual([])
+  })
+
+  test('panning the ground stores the viewport', async () => {
+    const { services, projectId } = await openMap()
+    await drag({ from: [300, 400], to: [250, 430] })
+    await waitFor(() => expect(selectProjectPreferences(services.store.getState(), projectId).viewport).toEqual({ x: -50, y: 30, scale: 1 }))
+  })
+})
+
+describe('nodes', () => {
+  test('tapping a node plays it', async () => {
+    await openMap()
+    await pressControls('A, 0:01')
+    expect(await screen.findByLabelText('A, 0:01, playing')).toBeOnTheScreen()
+  })
+
+  test('a screen reader can move a node', async () => {
+    const map = await openMap()
+    fireEvent(screen.getByLabelText('A, 0:01'), 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } })
+    await waitFor(() => expect(map.getClip('A')).toMatchObject({ x: 20, y: 128 }))
+  })
+
+  test('a clip without its file says so', async () => {
+    const prepare = async ({ device, services, projectId, clipIds }) =>
+      rm(join(device.documentsDirectory, (await services.library.loadProject(projectId)).clips[clipIds.A].filePath))
+    await openMap({ prepare })
+    expect(await screen.findByLabelText('A, 0:01, Audio missing')).toBeOnTheScreen()
+  })
+
+  test('a downloading clip cannot be edited', async () => {
+    const { services, projectId, clipIds } = await openMap()
+    act(() => { services.store.dispatch(setDownloadingClipIds({ projectId, clipIds: [clipIds.A] })) })
+    await pressControls('Menu for A')
+    expect(await screen.findByLabelText('Edit')).toBeDisabled()
+  })
+
+  test('a distant node is mounted only once the clip list brings it into view', async () => {
+    await openMap({ positions: { A: [20, 40], Far: [9000, 9000] } })
+    expect(screen.queryByLabelText('Far, 0:01')).toBeNull()
+    await pressControls('Map tools', 'All clips', 'Far')
+    expect(await screen.findByLabelText('Far, 0:01')).toBeOnTheScreen()
+  })
+
+  test('the map opens on the clip that focusClipId names', async () => {
+    const getPath = ({ projectId, clipIds }) => paths.map({ projectId, focusClipId: clipIds.Far })
+    await openMap({ positions: { A: [20, 40], Far: [9000, 9000] }, getPath })
+    expect(screen.getByLabelText('Far, 0:01')).toBeOnTheScreen()
+  })
+})
+
+describe('node menu', () => {
+  test('Chain to… chains without a gesture', async () => {
+    await openMap()
+    await pressControls('Menu for B', 'Chain to…', 'A')
+    expect(await screen.findByLabelText('B, 0:01, chain start, then A')).toBeOnTheScreen()
+  })
+
+  test('Rename changes the name', async () => {
+    await openMap()
+    await pressControls('Menu for A', 'Rename')
+    fireEvent.changeText(await screen.findByLabelText('Name'), ' サビ 🎸 ')
+    await pressControls('Save')
+    expect(await screen.findByLabelText('サビ 🎸, 0:01')).toBeOnTheScreen()
+  })
+
+  test('colour, favourite and repeat count are stored on the clip', async () => {
+    const map = await openMap({ chain: ['A', 'B'] })
+    await pressControls('Menu for B', 'Pink', 'Favourite', 'Repeat', 'Play 4 times')
+    await waitFor(() => expect(map.getClip('B')).toMatchObject({ color: 'pink', isFavorite: true, repeatCount: 4 }))
+  })
+
+  test('the snackbar undoes a deletion with its edge', async () => {
+    const map = await openMap({ chain: ['A', 'B'] })
+    await pressControls('Menu for B', 'Delete')
+    await screen.findByText('Deleted “B”.')
+    fireEvent.press(screen.getByText('Undo'))
+    await waitFor(() => expect(map.listEdges()).toEqual(['A>B']))
+  })
+
+  test('Duplicate with layers copies the group', async () => {
+    const map = await openMap({ layers: ['A', 'B'] })
+    await pressControls('Menu for A', 'Duplicate', 'With layers')
+    await waitFor(() => expect(map.listLayerGroups()).toEqual([['A', 'B'], ['A copy', 'B copy']]))
+  })
+})
+
+test('a frame toggles Play with chain', async () => {
+  await openMap({ layers: ['A', 'B'] })
+  await pressControls('Play with chain: layers of A')
+  await waitFor(() => expect(screen.getByLabelText('Play with chain: layers of A')).toBeChecked())
+})
+
+test('Play layer group plays every layer', async () => {
+  await openMap({ layers: ['A', 'B'] })
+  await pressControls('Play layer group')
+  await waitFor(() => expect(screen.getAllByLabelText(/^[AB], 0:01, playing$/)).toHaveLength(2))
+})
+
+describe('selection', () => {
+  const selectClips = (...names) => pressControls('Map tools', 'Select clips', ...names.map((name) => `${name}, 0:01`))
+
+  test('chains clips in the order of selection', async () => {
+    const map = await openMap({ positions: FOUR_CLIPS })
+    await selectClips('C', 'A', 'B')
+    await pressControls('Chain in order')
+    await waitFor(() => expect(map.listEdges()).toEqual(['A>B', 'C>A']))
+  })
+
+  test('layers clips', async () => {
+    const map = await openMap()
+    await selectClips('B', 'A')
+    await pressControls('Layer')
+    await waitFor(() => expect(map.listLayerGroups()).toEqual([['B', 'A']]))
+  })
+
+  test('moves together with the dragged node', async () => {
+    const map = await openMap({ positions: FOUR_CLIPS })
+    await selectClips('A', 'C')
+    await drag({ from: [90, 80], to: [90, 180] })
+    await waitFor(() => expect(['A', 'B', 'C'].map((name) => map.getClip(name).y)).toEqual([140, 40, 140]))
+  })
+
+  test('deletes all clips', async () => {
+    await openMap()
+    await pressControls('Map tools', 'Select clips', 'Select all', 'Delete')
+    expect(await screen.findByText('Record or import a clip to start')).toBeOnTheScreen()
+  })
+
+  test('moves clips to another project', async () => {
+    await openMap({ positions: FOUR_CLIPS, prepare: ({ services }) => seedProject(services, { name: 'Album' }) })
+    await selectClips('A', 'C')
+    await pressControls('Move to project', /^Album/)
+    fireEvent.press(await screen.findByText('Open'))
+    await screen.findByText('Album')
+    await waitFor(() => expect(screen.getAllByLabelText(/^Menu for/).map((button) => button.props.accessibilityLabel)).toEqual(['Menu for A', 'Menu for C']))
+  })
+})
+
+describe('lyrics', () => {
+  async function typeLyrics (text) {
+    const map = await openMap({ getPath: ({ projectId, clipIds }) => paths.lyrics({ projectId, clipId: clipIds.A }) })
+    fireEvent.changeText(screen.getByLabelText('Lyrics and chords'), text)
+    return map
+  }
+
+  test('Save stores the text with its spacing', async () => {
+    const map = await typeLyrics('  Am   F\nla la')
+    await pressControls('Save')
+    await screen.findByLabelText('Menu for A')
+    expect(map.getClip('A').lyricsText).toBe('  Am   F\nla la')
+  })
+
+  test('leaving with unsaved text offers to save it', async () => {
+    const map = await typeLyrics('la la')
+    await pressControls('Back', 'Save and leave')
+    await screen.findByLabelText('Menu for A')
+    expect(map.getClip('A').lyricsText).toBe('la la')
+  })
+
+  test('a failed save keeps the text on screen', async () => {
+    const { device } = await typeLyrics('la la')
+    device.failAtCall({ callNumber: 1, matches: ({ methodName }) => methodName === 'setMany', error: new Error('disk full') })
+    await pressControls('Save')
+    await screen.findByText(/Couldn’t save/)
+    expect(screen.getByLabelText('Lyrics and chords')).toHaveDisplayValue('la la')
+  })
+
+  test('text over the limit cannot be saved, and says by how much', async () => {
+    await typeLyrics('a'.repeat(10003))
+    expect(screen.getByText('3 characters too long to save.')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Save')).toBeDisabled()
+  })
+})
