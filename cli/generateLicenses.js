@@ -7,8 +7,8 @@ import { join } from 'node:path'
 const rootDirectory = join(import.meta.dirname, '..')
 const fontDirectory = join(rootDirectory, 'src/assets/fonts')
 
-// The dependencies of these are build tools or server code, which the app does not contain.
-const LEAF_PACKAGE_NAMES = ['react-native', 'react-native-worklets']
+// The dependencies of these are their own parts, or build tools and server code that the app does not contain.
+const LEAF_PACKAGE_NAMES = ['firebase', 'react-native', 'react-native-worklets']
 const OWN_PACKAGE_NAME = '@riffatlas/functions'
 
 const FFMPEG_ENTRY = {
