@@ -58,7 +58,7 @@ export function startMetronome ({ audioOutput, context, grid, startFrame, endFra
 
   return {
     setMuted (nextIsMuted) {
-      if (nextIsMuted !== isOutputMuted) output.gain.value = nextIsMuted ? 0 : 1
+      if (nextIsMuted !== isOutputMuted) output.gain.setValueAtTime(nextIsMuted ? 0 : 1, context.currentTime)
       isOutputMuted = nextIsMuted
     },
     stop () {

@@ -1,6 +1,6 @@
 // Runs the latency test for the output in use, and shows its progress and result.
 
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -12,31 +12,27 @@ import { FieldError } from '#src/components/common/FieldError.jsx'
 import { SegmentedProgress } from '#src/components/common/SegmentedProgress.jsx'
 import { Text } from '#src/components/common/Text.jsx'
 import { useAnnouncement } from '#src/hooks/useAnnouncement.js'
+import { useProgressAction } from '#src/hooks/useProgressAction.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
+import { useStableCallback } from '#src/hooks/useStableCallback.js'
 import { getErrorMessage } from '#src/i18n/errorMessages.js'
 import { spacing } from '#src/styles/metrics.js'
 
 export function LatencyTest ({ outputType, latencyMs }) {
   const { t } = useTranslation()
   const runAction = useRunAction()
-  const controllerRef = useRef(null)
-  const [progress, setProgress] = useState(null)
+  const { runWithProgress, progressProps: { isVisible: isRunning, progress, onCancel } } = useProgressAction()
+  const cancelTest = useStableCallback(onCancel)
   const [result, setResult] = useState(null)
-  const isRunning = progress !== null
   const error = result?.error?.name === 'AbortError' ? null : result?.error
   const successMessage = result?.isSuccess ? t('recorder.latency.measured', { latencyMs: result.value.latencyMs }) : null
   useAnnouncement(successMessage)
 
-  useEffect(() => () => controllerRef.current?.abort(), [])
+  useEffect(() => cancelTest, [cancelTest])
 
   async function runTest () {
-    const { signal } = controllerRef.current = new AbortController()
-    let isSettled = false
     setResult(null)
-    setProgress(0)
-    setResult(await runAction(calibrateLatency, { signal, onProgress: (value) => isSettled || setProgress(value) }, { isErrorShown: false }))
-    isSettled = true
-    setProgress(null)
+    setResult(await runWithProgress(calibrateLatency, {}, { isErrorShown: false }))
   }
 
   return (
@@ -55,7 +51,7 @@ export function LatencyTest ({ outputType, latencyMs }) {
       {error && <FieldError message={getErrorMessage(t, error)} />}
       {error?.code === 'recorder.microphoneOff' && <Button label={t('common.openSettings')} onPress={() => runAction(openSystemSettings)} />}
       {isRunning
-        ? <Button label={t('common.cancel')} onPress={() => controllerRef.current.abort()} />
+        ? <Button label={t('common.cancel')} onPress={cancelTest} />
         : <Button variant='primary' label={t('recorder.latency.start')} onPress={runTest} />}
     </View>
   )
