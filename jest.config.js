@@ -9,7 +9,7 @@ const REACT_NATIVE_PACKAGES = [
   'react-native[^/]*', '@react-native[^/]*', '@reduxjs', 'immer', 'lucide-react-native', 'react-redux', 'react-router-native'
 ]
 // Slow to load, and unused by most tests.
-const LAZY_MODULES = ['firebase/app', 'firebase/auth', 'firebase/firestore/lite', 'firebase/functions']
+const LAZY_MODULES = ['firebase/app', 'firebase/auth', 'firebase/firestore/lite', 'firebase/functions', 'fflate', 'mediabunny']
 const COMMON_JS_PLUGIN = './test/support/jest/babelPluginCommonJs.cjs'
 
 const ignorePackagesExcept = (packageNames) => [`/node_modules/(?!(${packageNames.join('|')})/)`]

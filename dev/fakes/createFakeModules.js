@@ -5,10 +5,13 @@ import { createFakeBase64 } from './fakeBase64.js'
 import {
   createFakeClipboard, createFakeDeviceInfo, createFakeHapticFeedback, createFakeKeepAwake, createFakeLocalize, createFakeNetInfo
 } from './fakeDeviceLibraries.js'
+import { createFakeDocumentPicker } from './fakeDocumentPicker.js'
 import { createFakeFileSystem } from './fakeFileSystem.js'
 import { createFakeFirebase } from './fakeFirebase.js'
 import { createFakePermissions } from './fakePermissions.js'
 import { createFakeAppState, createFakeBackHandler, createFakeLinking } from './fakeReactNativeModules.js'
+import { createFakeShare } from './fakeShare.js'
+import { createFakeZipArchive } from './fakeZipArchive.js'
 
 export function createFakeModules ({ deviceState, host, hostModules }) {
   function createLoader (createFake) {
@@ -25,6 +28,7 @@ export function createFakeModules ({ deviceState, host, hostModules }) {
     loadBase64: createLoader(createFakeBase64),
     loadClipboard: createLoader(createFakeClipboard),
     loadDeviceInfo: createLoader(createFakeDeviceInfo),
+    loadDocumentPicker: createLoader(createFakeDocumentPicker),
     loadFileSystem: createLoader(createFakeFileSystem),
     loadFirebase: createLoader(createFakeFirebase),
     loadHapticFeedback: createLoader(createFakeHapticFeedback),
@@ -33,6 +37,9 @@ export function createFakeModules ({ deviceState, host, hostModules }) {
     loadLocalize: createLoader(createFakeLocalize),
     loadNetInfo: createLoader(createFakeNetInfo),
     loadPermissions: createLoader(createFakePermissions),
-    loadSensitiveInfo: () => hostModules.sensitiveInfo
+    loadSensitiveInfo: () => hostModules.sensitiveInfo,
+    loadShare: createLoader(createFakeShare),
+    loadVideoTrim: () => hostModules.videoTrim,
+    loadZipArchive: createLoader(createFakeZipArchive)
   }
 }

@@ -3,17 +3,23 @@
 import { join } from 'node:path'
 
 import { createDeviceDirectories } from './devicePaths.js'
+import { createDocumentPickerHost } from './documentPickerHost.js'
 import { createFakeSensitiveInfo } from './fakeSensitiveInfo.js'
 import { createFileSystemHost } from './fileSystemHost.js'
 import { createKeyValueHost } from './keyValueHost.js'
 import { createMediaStoreHost } from './mediaStoreHost.js'
+import { createVideoTrimHost } from './videoTrimHost.js'
+import { createZipArchiveHost } from './zipArchiveHost.js'
 
 export function createHostModules ({ deviceDirectory, deviceState }) {
   createDeviceDirectories(deviceDirectory)
   return {
     asyncStorage: createKeyValueHost({ path: join(deviceDirectory, 'asyncStorage.jsonl'), deviceState }),
+    documentPicker: createDocumentPickerHost({ deviceDirectory, deviceState }),
     fileSystem: createFileSystemHost({ deviceDirectory, deviceState }),
     mediaStore: createMediaStoreHost({ deviceDirectory }),
-    sensitiveInfo: createFakeSensitiveInfo({ deviceDirectory })
+    sensitiveInfo: createFakeSensitiveInfo({ deviceDirectory }),
+    videoTrim: createVideoTrimHost({ deviceDirectory, deviceState }),
+    zipArchive: createZipArchiveHost({ deviceDirectory })
   }
 }

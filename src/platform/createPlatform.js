@@ -14,10 +14,15 @@ import { createLinks } from './links.js'
 import { createMicrophone } from './microphone.js'
 import { createNetwork } from './network.js'
 import { createPermissions } from './permissions.js'
+import { createPicker } from './picker.js'
 import { createSecureStorage } from './secureStorage.js'
+import { createShareSheet } from './shareSheet.js'
 import { createStorage } from './storage.js'
+import { createTranscoder } from './transcoder.js'
+import { createZip } from './zip.js'
 
 export function createPlatform (modules) {
+  const files = createFiles(modules)
   return {
     os: modules.os,
     appState: createAppState(modules),
@@ -26,7 +31,7 @@ export function createPlatform (modules) {
     backButton: createBackButton(modules),
     clipboard: createClipboard(modules),
     device: createDevice(modules),
-    files: createFiles(modules),
+    files,
     firebase: createFirebase({ ...modules, secureStorage: createSecureStorage(modules) }),
     haptics: createHaptics(modules),
     keepAwake: createKeepAwake(modules),
@@ -34,6 +39,10 @@ export function createPlatform (modules) {
     microphone: createMicrophone(modules),
     network: createNetwork(modules),
     permissions: createPermissions(modules),
-    storage: createStorage(modules)
+    picker: createPicker({ ...modules, files }),
+    shareSheet: createShareSheet(modules),
+    storage: createStorage(modules),
+    transcoder: createTranscoder({ ...modules, files }),
+    zip: createZip({ ...modules, files })
   }
 }
