@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { createMemoryServer } from '#test/support/sync/memoryServer.js'
 import { getServerContent } from '#test/support/sync/sharedContent.js'
