@@ -15,6 +15,7 @@ export function describePosition ({ timeline, positionFrame }) {
   return {
     currentClipId: segment?.clipId ?? null,
     previousClipId: timeline.segments[segmentIndex - segment?.repeatIndex - 1]?.clipId ?? null,
+    segmentFrame: segment?.startFrame ?? 0,
     soundingClipIds: listSoundingTrackIds({ timeline, positionFrame })
   }
 }

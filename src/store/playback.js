@@ -11,6 +11,7 @@ export const IDLE_STATUS = {
   isLooping: false,
   currentClipId: null,
   previousClipId: null,
+  segmentFrame: 0,
   soundingClipIds: []
 }
 

@@ -1,2 +1,29 @@
-// player: replace this skeleton.
-export default {}
+export default {
+  title: 'Effects',
+  bypass: 'Bypass',
+  eq: 'EQ',
+  band: 'EQ band',
+  low: 'Low',
+  mid: 'Mid',
+  high: 'High',
+  frequency: 'Frequency',
+  gain: 'Gain',
+  q: 'Q',
+  toneAndSpace: 'Tone and space',
+  volume: 'Volume',
+  highPass: 'High-pass',
+  off: 'Off',
+  reverb: 'Reverb',
+  pan: 'Pan',
+  panCenter: 'Centre',
+  panLeft: 'L {{amount}}',
+  panRight: 'R {{amount}}',
+  wasReset: 'Effects reset.',
+  locked: 'The Effects add-on unlocks these controls.',
+  readOnly: 'You hear this clip’s effects as they are. Changing them needs the Effects add-on.',
+  pending: 'These controls unlock as soon as your purchase is confirmed.',
+  openStore: 'Store',
+  clipMissingTitle: 'Clip not found',
+  clipMissingMessage: 'This clip was deleted or moved. A deleted clip stays in Recently Deleted, in Settings, for 30 days.',
+  goBack: 'Go back'
+}

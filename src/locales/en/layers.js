@@ -1,2 +1,28 @@
-// player: replace this skeleton.
-export default {}
+export default {
+  title: 'Layers',
+  capacity: '{{layerCount}} of {{layerLimit}}',
+  layerCount_one: '{{count}} layer',
+  layerCount_other: '{{count}} layers',
+  startsAt: 'Starts at {{seconds}} s',
+  startOf: 'Start of {{name}}',
+  mute: 'Mute {{name}}',
+  solo: 'Solo {{name}}',
+  nudge: 'Nudge in milliseconds',
+  nudgeEarlier: '{{durationMs}} ms earlier',
+  nudgeLater: '{{durationMs}} ms later',
+  nudgeAtStartHint: 'Nudging earlier from here moves the other layers later.',
+  level: 'Level',
+  remove: 'Remove from group',
+  removeHint: 'The clip stays on the map.',
+  removed: 'Removed “{{name}}” from the group.',
+  addClip: 'Add clip',
+  inOtherGroup: 'Moves out of its own group',
+  noOtherClips: 'Every clip in this project is in this group. Record a layer, or import a file on the map.',
+  dragHint: 'Drag a lane to line it up.',
+  lockedHint: 'Unlimited layers lifts the limit from {{freeLimit}} to {{limit}}.',
+  playWithChain: 'Play with chain',
+  playWithChainHint: 'When the chain reaches one of these clips, the others join in.',
+  dissolvedTitle: 'No layer group',
+  dissolvedMessage: 'A group needs at least two clips, so this one no longer exists. Make a new one from a clip’s menu on the map.',
+  backToMap: 'Back to the map'
+}

@@ -1,2 +1,29 @@
-// player: replace this skeleton.
-export default {}
+export default {
+  title: 'エフェクト',
+  bypass: 'バイパス',
+  eq: 'EQ',
+  band: 'EQバンド',
+  low: '低域',
+  mid: '中域',
+  high: '高域',
+  frequency: '周波数',
+  gain: 'ゲイン',
+  q: 'Q',
+  toneAndSpace: '音量と空間',
+  volume: 'ボリューム',
+  highPass: 'ハイパス',
+  off: 'オフ',
+  reverb: 'リバーブ',
+  pan: 'パン',
+  panCenter: 'センター',
+  panLeft: 'L {{amount}}',
+  panRight: 'R {{amount}}',
+  wasReset: 'エフェクトをリセットしました。',
+  locked: 'エフェクトのアドオンを購入すると調整できます。',
+  readOnly: '設定済みのエフェクトはそのまま再生されます。変更するにはアドオンが必要です。',
+  pending: '購入が確定すると調整できるようになります。',
+  openStore: 'ストア',
+  clipMissingTitle: 'クリップが見つかりません',
+  clipMissingMessage: 'このクリップは削除または移動されました。削除したクリップは設定の「最近削除した項目」に30日間残ります。',
+  goBack: '戻る'
+}

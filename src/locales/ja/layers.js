@@ -1,2 +1,27 @@
-// player: replace this skeleton.
-export default {}
+export default {
+  title: 'レイヤー',
+  capacity: '{{layerCount}}/{{layerLimit}}',
+  layerCount_other: '{{count}}レイヤー',
+  startsAt: '開始 {{seconds}}秒',
+  startOf: '「{{name}}」の開始位置',
+  mute: '「{{name}}」をミュート',
+  solo: '「{{name}}」をソロ',
+  nudge: '微調整（ミリ秒）',
+  nudgeEarlier: '{{durationMs}}ミリ秒早める',
+  nudgeLater: '{{durationMs}}ミリ秒遅らせる',
+  nudgeAtStartHint: 'これ以上早めると、ほかのレイヤーが後ろにずれます。',
+  level: 'レベル',
+  remove: 'グループから外す',
+  removeHint: 'クリップはマップに残ります。',
+  removed: '「{{name}}」をグループから外しました。',
+  addClip: 'クリップ追加',
+  inOtherGroup: '今のグループから移動します',
+  noOtherClips: '追加できるクリップがありません。重ねて録音するか、マップでファイルを読み込んでください。',
+  dragHint: '波形をドラッグしてタイミングを合わせます。',
+  lockedHint: 'アドオンで上限を{{freeLimit}}から{{limit}}に増やせます。',
+  playWithChain: 'チェーンと一緒に再生',
+  playWithChainHint: 'チェーンがこのグループのクリップに来ると、ほかのレイヤーも鳴ります。',
+  dissolvedTitle: 'グループがありません',
+  dissolvedMessage: 'クリップが2つ未満になったため、このグループは解除されました。マップのクリップのメニューから新しく作成できます。',
+  backToMap: 'マップに戻る'
+}
