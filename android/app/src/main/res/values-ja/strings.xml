@@ -1,0 +1,3 @@
+<resources>
+    <string name="quick_record">クイック録音</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#171411</color>
+</resources>
