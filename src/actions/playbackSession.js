@@ -49,6 +49,7 @@ function createNotificationUpdater (services) {
 export function followAudioSession (services) {
   const { platform: { audioSession }, player, store } = services
   const updateNotification = createNotificationUpdater(services)
+  const refreshRoute = () => audioSession.refreshRoute().catch(ignoreFailure)
   let hasSession = false
 
   // The recorder handles the session of an overdub's backing, together with its take.
@@ -56,12 +57,17 @@ export function followAudioSession (services) {
 
   player.subscribe('change', () => {
     const needsSession = isPlayingAlone()
-    if (needsSession && !hasSession) audioSession.beginPlayback()
+    if (needsSession && !hasSession) {
+      audioSession.beginPlayback()
+      refreshRoute()
+    }
     if (!needsSession && hasSession) audioSession.endPlayback()
     hasSession = needsSession
-    // Android emits no route event, so the route is polled at each refill.
-    if (hasSession) audioSession.refreshRoute().catch(ignoreFailure)
     updateNotification()
+  })
+  // Android emits no route event, so the route is polled.
+  player.subscribe('progress', () => {
+    if (hasSession) refreshRoute()
   })
 
   audioSession.subscribeToInterruptions(() => {

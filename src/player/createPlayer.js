@@ -1,7 +1,8 @@
 // The player: takes timelines and emits status. It knows nothing about projects or the store.
 // Each start, seek or structural change is a new stream, which crossfades with the one that it replaces.
 //
-// Events: 'change' (status, timeline or position changed), 'unavailableAudio' (filePath), 'error' (error).
+// Events: 'change' (status, timeline or position changed), 'progress' (from the audio clock, at least once a second),
+// 'unavailableAudio' (filePath), 'error' (error).
 
 import mitt from 'mitt'
 import { msToFrames } from '#src/audio/constants.js'
@@ -59,6 +60,11 @@ export function createPlayer ({ platform: { audioOutput }, audioFiles, library }
     emitter.emit('change')
   }
 
+  function handleProgress () {
+    emitter.emit('progress')
+    emitter.emit('change')
+  }
+
   function handleError (error) {
     stop()
     emitter.emit('error', error)
@@ -76,7 +82,7 @@ export function createPlayer ({ platform: { audioOutput }, audioFiles, library }
       ...options,
       listeners: {
         onStart: whileCurrent(handleStart),
-        onProgress: whileCurrent(() => emitter.emit('change')),
+        onProgress: whileCurrent(handleProgress),
         onEnd: whileCurrent(stop),
         onUnavailableAudio: whileCurrent((filePath) => emitter.emit('unavailableAudio', filePath)),
         onError: whileCurrent(handleError)

@@ -26,6 +26,8 @@ export function createMixer ({ audioOutput, context, destination, timeline }) {
     return graphsByTrackId.get(trackId).input
   }
 
+  const prepareTracks = (chunks) => chunks.forEach(getTrackInput)
+
   // A chunk is a slice of a region. contextOffset is the context frame at which the timeline's frame 0 sounds.
   function startChunk ({ chunk, buffer, contextOffset }) {
     let input = getTrackInput(chunk)
@@ -57,5 +59,5 @@ export function createMixer ({ audioOutput, context, destination, timeline }) {
     reverb?.convolver.disconnect()
   }
 
-  return { startChunk, updateTracks, removeTracksExcept, dispose }
+  return { prepareTracks, startChunk, updateTracks, removeTracksExcept, dispose }
 }

@@ -73,6 +73,8 @@ export function startPlaybackStream ({
   }
 
   function scheduleWindow ({ window, buffers }) {
+    // Creating the reverb can take longer than the lead, so it happens before the clock is read.
+    mixer.prepareTracks(window.chunks)
     const earliestOffset = getContextFrame() + COMMAND_LEAD_FRAME_COUNT - window.startFrame
     const isLate = contextOffset < earliestOffset
     if (isLate && !isClockLocked) {

@@ -26,7 +26,7 @@ import { ResponseCurve } from './ResponseCurve.jsx'
 import { NEUTRAL_SETTINGS, useEffectSettings, withBand } from './useEffectSettings.js'
 
 // The graph takes the height that the controls leave, within these bounds.
-const CONTROLS_HEIGHT = 648
+const CONTROLS_HEIGHT = 684
 const MIN_GRAPH_HEIGHT = 120
 const MAX_GRAPH_HEIGHT = 360
 
@@ -95,5 +95,5 @@ export function EffectsEditor ({ clip, onBack }) {
 const styles = StyleSheet.create({
   reset: { marginRight: 2 },
   banner: { marginBottom: spacing.xs },
-  controls: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, padding: PAGE_MARGIN, gap: spacing.lg }
+  controls: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.md, gap: spacing.md }
 })

@@ -15,8 +15,8 @@ import { useStableCallback } from '#src/hooks/useStableCallback.js'
 import { BORDER_WIDTH, TOUCH_TARGET_SIZE } from '#src/styles/metrics.js'
 import { useClipAmplitudes } from './useClipAmplitudes.js'
 
-const HEIGHT = 70
-const WAVEFORM_HEIGHT = 52
+const HEIGHT = 60
+const WAVEFORM_HEIGHT = 46
 const MIN_VISIBLE_WIDTH = 12
 const STEP_FRAME_COUNT = msToFrames(10)
 

@@ -51,6 +51,7 @@ export function LayerGroupEditor ({ projectState, group, layers }) {
           value={group.playsWithChain}
           onChange={(playsWithChain) => commands.setPlaysWithChain(playsWithChain)}
           hasDivider={false}
+          style={styles.switchRow}
         />
       </ScrollView>
       <LayerSheet layer={layers.find(({ clipId }) => clipId === menuClipId)} commands={commands} onDismiss={() => setMenuClipId(null)} />
@@ -60,5 +61,6 @@ export function LayerGroupEditor ({ projectState, group, layers }) {
 
 const styles = StyleSheet.create({
   ruler: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.md },
+  switchRow: { marginTop: -spacing.sm },
   content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.sm, gap: spacing.md }
 })

@@ -64,7 +64,7 @@ export function LayerLane ({ layer, laneWidth, pointsPerFrame, soloClipIds, comm
 }
 
 const styles = StyleSheet.create({
-  lane: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.sm, borderBottomWidth: BORDER_WIDTH },
+  lane: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.xs, borderBottomWidth: BORDER_WIDTH },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

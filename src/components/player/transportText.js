@@ -8,7 +8,7 @@ function describeChain (t, { timeline: { segments }, segment, clip, isActive }) 
   const total = segments[segments.length - 1].chainIndex + 1
   if (!isActive) return t('player.chainSummary', { count: total })
   const position = t('player.chainPosition', { number: segment.chainIndex + 1, total })
-  return clip.repeatCount > 1 ? `${position} · ${t('player.repeatPosition', { number: segment.repeatIndex + 1, total: clip.repeatCount })}` : position
+  return clip.repeatCount > 1 ? `${position} ${t('player.repeatPosition', { number: segment.repeatIndex + 1, total: clip.repeatCount })}` : position
 }
 
 /** Returns { title, detail, clips }. isActive means that source is playing or paused. */

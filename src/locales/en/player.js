@@ -10,7 +10,7 @@ export default {
   chainSummary_one: 'Chain · {{count}} clip',
   chainSummary_other: 'Chain · {{count}} clips',
   chainPosition: 'Chain {{number}} of {{total}}',
-  repeatPosition: '{{number}}/{{total}}×',
+  repeatPosition: '({{number}}/{{total}})',
   clip: 'Clip',
   layers: 'Layers',
   skippedClips_one: 'Skipped “{{name}}”: its audio is missing, damaged or not downloaded yet.',

@@ -9,7 +9,7 @@ export default {
   noAudioHint: 'ファイルがないかダウンロード中',
   chainSummary_other: 'チェーン · {{count}}クリップ',
   chainPosition: 'チェーン {{number}}/{{total}}',
-  repeatPosition: '{{number}}/{{total}}回',
+  repeatPosition: '({{number}}/{{total}}回目)',
   clip: 'クリップ',
   layers: 'レイヤー',
   skippedClips_other: '「{{name}}」を含む{{count}}件をスキップしました。音声が見つからないか、破損またはダウンロード中です。',
