@@ -6,9 +6,9 @@ import { createInvite, getInvite, revokeInvite } from '#src/actions/invites.js'
 
 import { useBackendMutation, useBackendQuery } from './useBackendAction.js'
 
-export function useInvite ({ projectId, isShared }) {
+export function useInvite ({ projectId, canFetch }) {
   const queryClient = useQueryClient()
-  const { query, queryKey } = useBackendQuery('invite', getInvite, { projectId }, { enabled: isShared, gcTime: 0 })
+  const { query, queryKey } = useBackendQuery('invite', getInvite, { projectId }, { enabled: canFetch, gcTime: 0 })
 
   async function storeInvite (invite) {
     await queryClient.cancelQueries({ queryKey })

@@ -49,7 +49,15 @@ function SharingDetails ({ header, projectId, projectName, clips, status }) {
   return (
     <Page isScrollable header={header}>
       {status && <View style={styles.status}><SyncStatusCard projectId={projectId} /></View>}
-      {isOwner && <InviteSection projectId={projectId} projectName={projectName} isShared={status !== null} explanation={explanation} />}
+      {isOwner && (
+        <InviteSection
+          projectId={projectId}
+          projectName={projectName}
+          isShared={status !== null}
+          isOffline={status?.waitingReason === 'offline'}
+          explanation={explanation}
+        />
+      )}
       <MembersSection projectId={projectId} members={members} userId={userId} isOwner={isOwner} />
       {!isOwner && <Text variant='meta'>{t('account.share.ownerInvites')}</Text>}
       {!isOwner && <LeaveProjectButton projectId={projectId} projectName={projectName} />}

@@ -43,9 +43,9 @@ async function submitCode (phone, verifyCode) {
   await fillField(phone, 'account.signIn.code', '482915')
 }
 
-async function openShare (phone, { user, status, getInvite = { invite: INVITE } } = {}) {
+async function openShare (phone, { user, status } = {}) {
   const { projectId } = await phone.seedDemoProject()
-  await prepareBackend(phone, { user, answers: { getInvite } })
+  await prepareBackend(phone, { user, answers: { getInvite: { invite: INVITE } } })
   if (status) {
     const defaults = { remoteId: projectId, userId: 'owner', role: 'owner', syncState: 'synced', waitingReason: null, error: null, pendingOpCount: 0, members: MEMBERS }
     await phone.dispatch({ type: 'sync/setSyncStatus', payload: { projectId, status: { ...defaults, ...status } } })
@@ -76,10 +76,7 @@ export const scenes = {
   'share-uploading': (phone) => openShare(phone, {
     status: { syncState: 'syncing', upload: { name: 'High harmony', ratio: 0.62, number: 2, count: 3 } }
   }),
-  'share-offline': (phone) => openShare(phone, {
-    status: { syncState: 'syncing', waitingReason: 'offline', pendingOpCount: 2 },
-    getInvite: { errorCode: 'account.unreachable' }
-  }),
+  'share-offline': (phone) => openShare(phone, { status: { syncState: 'syncing', waitingReason: 'offline', pendingOpCount: 2 } }),
   'share-editor': (phone) => openShare(phone, { user: { ...USER, uid: 'bass' }, status: { userId: 'bass', role: 'editor' } }),
   async 'share-remove-member' (phone) {
     await openShare(phone, { status: {} })

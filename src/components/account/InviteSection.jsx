@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { copyInviteCode, copyInviteLink, sendInvite } from '#src/actions/invites.js'
 import { Button } from '#src/components/common/Button.jsx'
@@ -22,9 +22,13 @@ import { spacing, TOUCH_TARGET_SIZE } from '#src/styles/metrics.js'
 
 import { ConfirmedActionDialog } from './ConfirmedActionDialog.jsx'
 
+// Below this width a label would wrap, so the two buttons stack instead.
+const MIN_BUTTON_WIDTH = 150
+
 function ActiveInvite ({ invite, projectName, onRevoke }) {
   const { t } = useTranslation()
   const runAction = useRunAction()
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale }
   const expiryDate = useFormatters().formatDate(invite.expiresAt)
 
   return (
@@ -34,21 +38,22 @@ function ActiveInvite ({ invite, projectName, onRevoke }) {
       </Touchable>
       <Text variant='meta' align='center'>{t('account.invite.validity', { expiryDate })}</Text>
       <View style={styles.buttons}>
-        <Button icon={Copy} label={t('account.invite.copyLink')} onPress={() => runAction(copyInviteLink, { invite })} style={styles.button} />
-        <Button variant='primary' icon={Share} label={t('account.invite.send')} onPress={() => runAction(sendInvite, { invite, projectName, expiryDate })} style={styles.button} />
+        <Button icon={Copy} label={t('account.invite.copyLink')} onPress={() => runAction(copyInviteLink, { invite })} style={buttonStyle} />
+        <Button variant='primary' icon={Share} label={t('account.invite.send')} onPress={() => runAction(sendInvite, { invite, projectName, expiryDate })} style={buttonStyle} />
       </View>
       <Button variant='text' label={t('account.invite.revoke')} onPress={onRevoke} style={styles.revokeButton} />
     </>
   )
 }
 
-export function InviteSection ({ projectId, projectName, isShared, explanation }) {
+export function InviteSection ({ projectId, projectName, isShared, isOffline, explanation }) {
   const { t } = useTranslation()
   const [isConfirmingRevocation, setIsConfirmingRevocation] = useState(false)
-  const { query, creation, revocation } = useInvite({ projectId, isShared })
+  const { query, creation, revocation } = useInvite({ projectId, canFetch: isShared && !isOffline })
 
   function renderContent () {
     if (query.data) return <ActiveInvite invite={query.data} projectName={projectName} onRevoke={() => setIsConfirmingRevocation(true)} />
+    if (isOffline) return <Text color='onSurfaceVariant'>{t('account.invite.offline')}</Text>
     // A new invite would revoke the current one, so none is offered until the current one is known.
     if (query.error && !creation.isPending) {
       return (
@@ -94,7 +99,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm },
   code: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
   soleButton: { marginTop: spacing.sm },
   revokeButton: { marginBottom: -spacing.sm }
 })

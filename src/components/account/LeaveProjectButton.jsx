@@ -1,22 +1,19 @@
-// Lets an editor leave a shared project.
+// Lets an editor leave a shared project. The project's route returns to Home once it is gone.
 
 import LogOut from 'lucide-react-native/icons/log-out'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useNavigate } from 'react-router-native'
 
 import { deleteSharedProject } from '#src/actions/sharedProjects.js'
 import { Button } from '#src/components/common/Button.jsx'
 import { useBackendMutation } from '#src/hooks/useBackendAction.js'
-import { paths } from '#src/paths.js'
 
 import { ConfirmedActionDialog } from './ConfirmedActionDialog.jsx'
 
 export function LeaveProjectButton ({ projectId, projectName }) {
   const { t } = useTranslation()
-  const navigate = useNavigate()
   const [isConfirming, setIsConfirming] = useState(false)
-  const leaving = useBackendMutation(deleteSharedProject, { onSuccess: () => navigate(paths.home(), { replace: true }) })
+  const leaving = useBackendMutation(deleteSharedProject)
 
   return (
     <>

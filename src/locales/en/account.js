@@ -42,6 +42,7 @@ export default {
     create: 'Invite',
     firstExplanation: 'People you invite can listen, add clips and edit the map. Inviting uploads this project’s audio ({{size}}) and gives you a code that works for 7 days.',
     explanation: 'There’s no active invite. A new code works for 7 days.',
+    offline: 'You’re offline. Reconnect to invite people.',
     validity: 'Anyone with this code can join until {{expiryDate}}.',
     copyCode: 'Copy code {{code}}',
     copyLink: 'Copy link',
