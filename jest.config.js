@@ -1,4 +1,4 @@
-// One Jest project per suite. Only integration tests with a .jsx extension load React Native;
+// One Jest project per suite. Only tests with a .jsx extension load React Native;
 // every other test runs in plain Node, which starts several times faster.
 import reactNativePreset from '@react-native/jest-preset/jest-preset.js'
 
@@ -6,7 +6,8 @@ const ES_MODULE_PACKAGES = [
   '@standard-schema', 'fast-check', 'jose', 'mediabunny', 'p-queue', 'p-timeout', 'plist', 'pure-rand', 'uuid'
 ]
 const REACT_NATIVE_PACKAGES = [
-  'react-native[^/]*', '@react-native[^/]*', '@reduxjs', 'immer', 'lucide-react-native', 'react-redux', 'react-router-native'
+  'react-native[^/]*', '@react-native[^/]*', '@dr.pogodin', '@reduxjs', '@sayem314', 'immer',
+  'lucide-react-native', 'react-redux', 'react-router-native'
 ]
 // Slow to load, and unused by most tests.
 const LAZY_MODULES = ['firebase/app', 'firebase/auth', 'firebase/firestore/lite', 'firebase/functions', 'fflate', 'mediabunny']
@@ -39,25 +40,27 @@ const createNodeProject = (name, options) => ({
   ...options
 })
 
-const screenProject = {
+const createReactNativeProject = (name, options) => ({
   ...reactNativePreset,
   ...commonOptions,
-  displayName: 'integration',
-  testMatch: ['<rootDir>/test/integration/**/*.test.jsx'],
+  displayName: name,
+  testMatch: [`<rootDir>/test/${name}/**/*.test.jsx`],
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native', 'node'] },
   resolver: 'react-native-reanimated/jest/resolver.js',
   transform: { '\\.(m?js|jsx|ts|tsx)$': ['babel-jest', { plugins: [COMMON_JS_PLUGIN] }], ...reactNativePreset.transform },
   transformIgnorePatterns: ignorePackagesExcept([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
-  setupFiles: [...reactNativePreset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpScreens.js']
-}
+  ...options
+})
 
 export default {
   testTimeout: 120000,
   projects: [
     createNodeProject('unit'),
     createNodeProject('integration'),
-    screenProject,
+    createReactNativeProject('integration', {
+      setupFiles: [...reactNativePreset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpScreens.js']
+    }),
     createNodeProject('backend', {
       globalSetup: '<rootDir>/test/backend/support/globalSetup.js',
       globalTeardown: '<rootDir>/test/backend/support/globalTeardown.js'
@@ -66,6 +69,11 @@ export default {
       globalSetup: '<rootDir>/test/e2e/support/globalSetup.js',
       globalTeardown: '<rootDir>/test/e2e/support/globalTeardown.js'
     }),
-    createNodeProject('native')
+    createNodeProject('native'),
+    ...['ios', 'android'].map((defaultPlatform) => createReactNativeProject('native', {
+      haste: { ...reactNativePreset.haste, defaultPlatform },
+      // Metro selects this build; Jest would select Node's.
+      moduleNameMapper: { ...reactNativePreset.moduleNameMapper, '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js' }
+    }))
   ]
 }

@@ -5,15 +5,17 @@ import { AppRegistry } from 'react-native'
 import { createApp } from '#src/createApp.jsx'
 import { createPlatform } from '#src/platform/createPlatform.js'
 import { nativeModules } from '#src/platform/nativeModules.js'
+import { createMediaStore } from '#src/sync/mediaStore.js'
 
 import { emulatorBackendConfig } from './emulatorSettings.js'
-import { createFakeServiceFactories } from './fakes/createFakeServiceFactories.js'
+import { createFakeBilling } from './fakeBilling.js'
 import { createDeviceState } from './fakes/deviceState.js'
 
 const { App } = createApp({
   platform: createPlatform(nativeModules),
   backendConfig: emulatorBackendConfig,
-  ...createFakeServiceFactories({ deviceState: createDeviceState({ os: nativeModules.os }) })
+  createBilling: (services) => createFakeBilling({ ...services, deviceState: createDeviceState({ os: nativeModules.os }) }),
+  createMediaStore
 })
 
 AppRegistry.registerComponent('RiffAtlas', () => App)

@@ -1,15 +1,16 @@
 // Fake of react-native-permissions.
 
-const PERMISSIONS = {
-  IOS: { MICROPHONE: 'ios.permission.MICROPHONE' },
-  ANDROID: { RECORD_AUDIO: 'android.permission.RECORD_AUDIO' }
+// The other platform's table is empty.
+const PERMISSIONS_BY_OS = {
+  ios: { IOS: { MICROPHONE: 'ios.permission.MICROPHONE' }, ANDROID: {} },
+  android: { IOS: {}, ANDROID: { RECORD_AUDIO: 'android.permission.RECORD_AUDIO' } }
 }
 
 export function createFakePermissions ({ deviceState }) {
   const isAvailable = (permission) => permission.startsWith(`${deviceState.get().os}.`)
 
   return {
-    PERMISSIONS,
+    PERMISSIONS: PERMISSIONS_BY_OS[deviceState.get().os],
     async check (permission) {
       if (!isAvailable(permission)) return 'unavailable'
       const { os, microphonePermission } = deviceState.get()

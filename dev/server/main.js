@@ -14,6 +14,7 @@ const { values: options } = parseArgs({
   allowNegative: true,
   options: {
     backend: { type: 'boolean', default: true },
+    'media-server': { type: 'boolean', default: false },
     watch: { type: 'boolean', default: true },
     'data-directory': { type: 'string', default: join(import.meta.dirname, '../../.dev-data') }
   }
@@ -35,7 +36,7 @@ try {
 }
 
 console.log(`Preview: http://${HOST}:${port}/preview?device=phone`)
-if (options.backend) backend = startDevBackend({ dataDirectory })
+if (options.backend) backend = startDevBackend({ dataDirectory, hasMediaServer: options['media-server'] })
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, async () => {
