@@ -4,7 +4,8 @@ import { memo, useEffect, useMemo } from 'react'
 import { useSelector } from 'react-redux'
 import { indexEdges } from '#src/project/chain.js'
 import { createDragTargets } from '../geometry/dragTargets.js'
-import { cullShapes, filterByAttachment } from '../geometry/scene.js'
+import { intersectsRectangle } from '../geometry/rectangles.js'
+import { filterByAttachment } from '../geometry/scene.js'
 import { ClipNode } from './ClipNode.jsx'
 import { FocusOutline } from './FocusOutline.jsx'
 import { FrameLabel } from './FrameLabel.jsx'
@@ -18,6 +19,11 @@ const NO_ITEMS = []
 function selectActiveEdgeId ({ playback }, outgoingByClipId) {
   const edge = outgoingByClipId.get(playback.previousClipId)
   return edge && edge.toClipId === playback.currentClipId ? edge.id : null
+}
+
+/** The view that holds a drag's touch stays mounted, and in order, when edge scrolling takes it out of the window. */
+function selectMountedShapes ({ shapes, renderWindow, dragTargetId }) {
+  return shapes.filter(({ id, bounds }) => id === dragTargetId || intersectsRectangle(bounds, renderWindow))
 }
 
 export const MapContent = memo(function MapContent ({
@@ -35,30 +41,33 @@ export const MapContent = memo(function MapContent ({
     const lines = movingClipIds.size > 0 ? filterByAttachment({ scene, clipIdSet: movingClipIds, isAttached: false }) : scene
     return { edges: lines.edges, frames: lines.frames, nodes: isOverview ? scene.nodes : NO_ITEMS }
   }, [scene, movingClipIds, isOverview])
-  const nodes = useMemo(() => isOverview ? NO_ITEMS : cullShapes(scene.nodes, renderWindow), [scene, renderWindow, isOverview])
-  const frames = useMemo(() => isCompact || isSelecting ? NO_ITEMS : cullShapes(scene.frames, renderWindow), [scene, renderWindow, isCompact, isSelecting])
+  const dragTargetId = session?.targetId
+  const nodes = useMemo(
+    () => isOverview ? NO_ITEMS : selectMountedShapes({ shapes: scene.nodes, renderWindow, dragTargetId }),
+    [scene, renderWindow, dragTargetId, isOverview]
+  )
+  const frames = useMemo(
+    () => isCompact || isSelecting ? NO_ITEMS : selectMountedShapes({ shapes: scene.frames, renderWindow, dragTargetId }),
+    [scene, renderWindow, dragTargetId, isCompact, isSelecting]
+  )
 
   useEffect(() => {
     drag.targets.set(createDragTargets({ nodes, frames, hasHandles: !isCompact && !isSelecting }))
   }, [drag, nodes, frames, isCompact, isSelecting])
-
-  // The node that holds the touch stays mounted when edge scrolling takes it out of the render window.
-  const mountedClips = new Set(nodes.map(({ clip }) => clip))
-  if (clips[session?.targetId]) mountedClips.add(clips[session.targetId])
 
   return (
     <>
       <TileLayer shapes={tileShapes} renderWindow={renderWindow} activeEdgeId={activeEdgeId} />
       {frames.map((frame) => (
         <FrameLabel
-          key={frame.layerGroup.id}
+          key={frame.id}
           frame={frame}
           isMoving={frame.layerGroup.clipIds.some((clipId) => movingClipIds.has(clipId))}
           onOpen={openLayers}
           onTogglePlaysWithChain={togglePlaysWithChain}
         />
       ))}
-      {[...mountedClips].map((clip) => (
+      {nodes.map(({ clip }) => (
         <ClipNode
           key={clip.id}
           clip={clip}
@@ -69,7 +78,7 @@ export const MapContent = memo(function MapContent ({
           selectionNumber={isSelecting ? selectedClipIds.indexOf(clip.id) + 1 : 0}
           isOutlined={clip.id === outlinedClipId}
           isMoving={movingClipIds.has(clip.id)}
-          isDragTarget={clip.id === session?.targetId}
+          isDragTarget={clip.id === dragTargetId}
           onPress={onPressClip}
           onOpenMenu={onOpenMenu}
           onNudge={nudgeClip}

@@ -24,14 +24,14 @@ function createEdgeShape ({ edge, clips }) {
 function createFrameShape ({ layerGroup, clips, chainStartId }) {
   const members = layerGroup.clipIds.map((clipId) => clips[clipId]).filter(Boolean)
   const hasChainStart = layerGroup.clipIds.includes(chainStartId)
-  return { layerGroup, members, hasChainStart, bounds: getFrameRectangle({ members, hasChainStart }) }
+  return { id: layerGroup.id, layerGroup, members, hasChainStart, bounds: getFrameRectangle({ members, hasChainStart }) }
 }
 
 /** An edge or group may name a clip whose record is unreadable; such a reference is not drawn. */
 export function createScene (projectState) {
   const { clips, edges, layerGroups } = projectState
   const chainStartId = getChainStartId(projectState)
-  const nodes = Object.values(clips).map((clip) => ({ clip, bounds: getNodeRectangle(clip) }))
+  const nodes = Object.values(clips).map((clip) => ({ id: clip.id, clip, bounds: getNodeRectangle(clip) }))
   const frames = Object.values(layerGroups)
     .filter(({ clipIds }) => clipIds.some((clipId) => clips[clipId]))
     .map((layerGroup) => createFrameShape({ layerGroup, clips, chainStartId }))
