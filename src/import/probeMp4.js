@@ -1,0 +1,52 @@
+// Reads the audio track of an M4A, MP4 or QuickTime file with mediabunny.
+
+import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny'
+
+import { AppError } from '#src/errors.js'
+import { readTag } from './byteSource.js'
+import { createDamagedError, createEmptyError, createUnsupportedError } from './importErrors.js'
+
+const FIRST_BOX_TYPES = ['ftyp', 'moov', 'mdat', 'wide', 'free', 'skip']
+// Still images share the container.
+const IMAGE_BRANDS = ['heic', 'heix', 'mif1', 'msf1', 'avif']
+const CACHE_BYTE_COUNT = 1024 * 1024
+
+export const isMp4File = (bytes) => FIRST_BOX_TYPES.includes(readTag(bytes, 4)) && !IMAGE_BRANDS.includes(readTag(bytes, 8))
+
+async function describeAudioTrack (input) {
+  if ((await input.getTracks()).length === 0) throw createDamagedError('The file has no readable moov box')
+  const track = await input.getPrimaryAudioTrack()
+  if (track === null) throw new AppError('transfer.noAudioTrack', 'The file has no audio track')
+
+  // mediabunny has no codec name for ALAC, which FFmpeg decodes.
+  const codecId = await track.getInternalCodecId()
+  if (await track.getCodec() === null && codecId !== 'alac') throw createUnsupportedError(`Sample entry type ${codecId} is not supported`)
+
+  const packetSink = new EncodedPacketSink(track)
+  if (await packetSink.getFirstPacket({ metadataOnly: true }) === null) throw createEmptyError('The audio track has no packet')
+  if (await packetSink.getPacket(Infinity) === null) throw createDamagedError('The last audio packet is beyond the end of the file')
+
+  // An edit list makes the first timestamp negative when it trims the start, and positive when it delays it.
+  const startSeconds = Math.max(0, await track.getFirstTimestamp())
+  return { format: 'mp4', channels: await track.getNumberOfChannels(), durationMs: (await track.computeDuration() - startSeconds) * 1000 }
+}
+
+export async function probeMp4 (source) {
+  let readError = null
+  const read = (start, end) => source.read(start, end - start).catch((error) => {
+    readError = error
+    throw error
+  })
+  const input = new Input({
+    formats: [MP4, QTFF],
+    source: new CustomSource({ getSize: () => source.byteCount, read, maxCacheSize: CACHE_BYTE_COUNT, prefetchProfile: 'fileSystem' })
+  })
+  try {
+    return await describeAudioTrack(input)
+  } catch (error) {
+    // A failed read says nothing about the file; any other error of the parser means that it is malformed.
+    throw readError ?? (error instanceof AppError ? error : createDamagedError(`mediabunny: ${error.message}`))
+  } finally {
+    input.dispose()
+  }
+}
