@@ -3,7 +3,7 @@
 
 import { useEffect, useState } from 'react'
 
-import { launchApp, startBackgroundServices } from '#src/actions/launch.js'
+import { launchApp, openFirstScreen, startBackgroundServices } from '#src/actions/launch.js'
 import { AppShell } from '#src/components/shell/AppShell.jsx'
 import { createServices } from '#src/createServices.js'
 import { routes } from '#src/routes.js'
@@ -14,10 +14,18 @@ export function createApp (parameters) {
   // A timer, so that the first screen renders before this work begins.
   launched.then(({ launchError }) => launchError ?? setTimeout(() => startBackgroundServices(services), 0))
 
+  // Android can recreate its activity while JavaScript keeps running, which mounts App again.
+  let mountCount = 0
+  async function resolveFirstScreen () {
+    const isFirstMount = ++mountCount === 1
+    const result = await launched
+    return isFirstMount || result.launchError ? result : openFirstScreen(services)
+  }
+
   /** `props` are AppShell's, and override the launch result. */
   function App (props) {
     const [launchResult, setLaunchResult] = useState(null)
-    useEffect(() => { launched.then(setLaunchResult) }, [])
+    useEffect(() => { resolveFirstScreen().then(setLaunchResult) }, [])
     return launchResult && <AppShell services={services} routes={routes} {...launchResult} {...props} />
   }
 

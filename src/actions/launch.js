@@ -8,19 +8,27 @@ import { removeExpiredExports } from './exporting.js'
 import { watchPlayback } from './playback.js'
 import { quickRecord } from './recording.js'
 
-/** Resolves with `{ initialPath }`. Capture has begun if that is the Recorder's. */
+/** Resolves with the first screen's `{ initialPath }`. Capture has begun if that screen records. */
+export async function openFirstScreen (services) {
+  const linkedPath = getPathForUrl(await services.platform.links.getInitialUrl())
+  const { settings, recorder } = services.store.getState()
+  if (recorder.take) return { initialPath: paths.recorder() }
+
+  const quickRecordPath = paths.recorder({ autoStart: true })
+  const initialPath = linkedPath ?? (settings.recordOnLaunch ? quickRecordPath : paths.home())
+  if (initialPath === quickRecordPath) quickRecord(services)
+  return { initialPath }
+}
+
+/** Runs once in a process, and resolves like `openFirstScreen`. */
 export async function launchApp (services) {
-  const { database, store, recorder, audioFiles, platform } = services
-  const [records, initialUrl] = await Promise.all([database.getRecords([FORMAT_VERSION_KEY, SETTINGS_KEY]), platform.links.getInitialUrl()])
+  const { database, store, recorder, audioFiles } = services
+  const records = await database.getRecords([FORMAT_VERSION_KEY, SETTINGS_KEY])
   store.dispatch(settingsChanged(settingsSchema.parse({ ...records[SETTINGS_KEY] })))
   requireSupportedFormat(records[FORMAT_VERSION_KEY])
   // Temporary files that cannot be removed now are removed by a later launch.
   await Promise.all([recorder.restoreTake(), audioFiles.clearTemporaryDirectory().catch(() => {})])
-
-  const recorderPath = paths.recorder({ autoStart: true })
-  const initialPath = getPathForUrl(initialUrl) ?? (store.getState().settings.recordOnLaunch ? recorderPath : paths.home())
-  if (initialPath === recorderPath) quickRecord(services)
-  return { initialPath }
+  return openFirstScreen(services)
 }
 
 /** Starts whatever the first screen does not wait for. Work that fails here is repeated by the next launch or backgrounding. */
