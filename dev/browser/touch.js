@@ -3,6 +3,8 @@
 import { setTimeout as delay } from 'node:timers/promises'
 
 const LONG_PRESS_DURATION_MS = 800
+// A finger that lifts while moving starts a fling, and Chromium spends the next tap on cancelling it.
+const REST_DURATION_MS = 150
 const DEFAULT_STEP_COUNT = 12
 
 async function getPoint (target) {
@@ -19,6 +21,7 @@ export async function createTouch (page) {
   async function moveTouches ({ getPoints, stepCount = DEFAULT_STEP_COUNT, isReleased = true }) {
     await sendTouches('touchStart', getPoints(0))
     for (let stepIndex = 1; stepIndex <= stepCount; stepIndex++) await sendTouches('touchMove', getPoints(stepIndex / stepCount))
+    await delay(REST_DURATION_MS)
     if (isReleased) await release()
   }
 
