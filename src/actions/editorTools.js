@@ -1,5 +1,5 @@
 // The Editor's tools. Each turns the session into an edit, `{ editDocument,
-// selection?, cursorFrame? }`, which is one undo step. None writes a file.
+// selection?, cursorFrame?, isInPlace? }`, which is one undo step. None writes a file.
 
 import { dbToGain, msToFrames, SAMPLE_RATE } from '#src/audio/constants.js'
 import { applyFade, applyGain, getFrameCount, sliceSegments } from '#src/audio/editList.js'
@@ -22,7 +22,7 @@ const MAX_HOUR_COUNT_BY_CHANNELS = { 1: 4, 2: 3 }
 const getSelectedSegments = ({ editDocument, selection }) => sliceSegments(editDocument.segments, selection)
 
 // An edit that moves no audio keeps the selection and the playhead.
-const editInPlace = ({ editDocument, selection, cursorFrame }, fields) => ({ editDocument: { ...editDocument, ...fields }, selection, cursorFrame })
+const editInPlace = ({ editDocument }, fields) => ({ editDocument: { ...editDocument, ...fields }, isInPlace: true })
 
 function fadeSelection (session, direction) {
   return editInPlace(session, { segments: applyFade(session.editDocument.segments, { range: session.selection, direction }) })

@@ -33,11 +33,11 @@ function createSession ({ source, name, audio, tempo, markerFrames }) {
   }
 }
 
-function applyEdit (session, { editDocument, selection = { startFrame: 0, endFrame: getFrameCount(editDocument.segments) }, cursorFrame }) {
+// An edit that moves audio selects all of it, unless it names a selection.
+function applyEdit (session, { editDocument, isInPlace, selection = { startFrame: 0, endFrame: getFrameCount(editDocument.segments) }, cursorFrame }) {
   return {
     editDocument,
-    selection,
-    cursorFrame: cursorFrame ?? selection.startFrame,
+    ...isInPlace ? {} : { selection, cursorFrame: cursorFrame ?? selection.startFrame },
     undoSteps: [...session.undoSteps, takeSnapshot(session)].slice(-MAX_UNDO_STEP_COUNT),
     redoSteps: [],
     pendingGainDb: null

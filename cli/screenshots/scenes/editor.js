@@ -2,7 +2,7 @@ import { paths } from '#src/paths.js'
 
 const getControl = async (phone, role, key, values) => phone.page.getByRole(role, { name: await phone.t(key, values), exact: true })
 
-const pressButton = async (phone, key) => (await getControl(phone, 'button', key)).click()
+const pressButton = async (phone, key) => (await getControl(phone, 'button', key)).tap()
 
 async function openEditor (phone, { hasTempo = false } = {}) {
   const { projectId, clipId } = await phone.evaluate(async ({ seed, services }, hasTempo) => {
@@ -53,7 +53,7 @@ export const scenes = {
   },
   'editor-typed-time': async (phone) => {
     await openEditor(phone)
-    await (await getControl(phone, 'button', 'editor.edges.endFrame.type', { time: '0:21.40' })).click()
+    await (await getControl(phone, 'button', 'editor.edges.endFrame.type', { time: '0:21.40' })).tap()
     await (await getControl(phone, 'textbox', 'editor.time')).fill('45')
     await pressButton(phone, 'editor.set')
   },
@@ -69,7 +69,7 @@ export const scenes = {
   },
   'editor-tool-layout': async (phone) => {
     await phone.navigate(paths.settings())
-    await (await getControl(phone, 'switch', 'editor.layout.show', { name: await phone.t('editor.tools.split.name') })).click()
+    await (await getControl(phone, 'switch', 'editor.layout.show', { name: await phone.t('editor.tools.split.name') })).tap()
     await (await getControl(phone, 'button', 'editor.layout.reset')).scrollIntoViewIfNeeded()
   }
 }

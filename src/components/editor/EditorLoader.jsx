@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { Button } from '#src/components/common/Button.jsx'
 import { ErrorState } from '#src/components/common/ErrorState.jsx'
 import { LoadingState } from '#src/components/common/LoadingState.jsx'
 import { Page } from '#src/components/common/Page.jsx'
@@ -14,6 +15,8 @@ import { getErrorMessage } from '#src/i18n/errorMessages.js'
 import { selectEditSession } from '#src/store/editor.js'
 
 import { Editor } from './Editor.jsx'
+
+const PERMANENT_ERROR_CODES = ['editor.clipNotFound', 'editor.takeNotFound', 'editor.audioDamaged']
 
 export function EditorLoader ({ openEditor, projectId, clipId, fallbackPath }) {
   const { t } = useTranslation()
@@ -35,7 +38,11 @@ export function EditorLoader ({ openEditor, projectId, clipId, fallbackPath }) {
   return (
     <Page header={<PageHeader title={t('editor.title')} backIcon='close' backLabel={t('common.cancel')} onBack={goBack} />}>
       {result?.error
-        ? <ErrorState title={t('editor.cannotOpen')} message={getErrorMessage(t, result.error)} onRetry={open} />
+        ? (
+          <ErrorState title={t('editor.cannotOpen')} message={getErrorMessage(t, result.error)} onRetry={PERMANENT_ERROR_CODES.includes(result.error.code) ? undefined : open}>
+            <Button label={t('common.back')} onPress={goBack} />
+          </ErrorState>
+          )
         : <LoadingState label={t('common.loading')} />}
     </Page>
   )

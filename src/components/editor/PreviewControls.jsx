@@ -18,6 +18,7 @@ import { IconButton } from '#src/components/common/IconButton.jsx'
 import { RoundButton } from '#src/components/common/RoundButton.jsx'
 import { canToggleMarker } from '#src/editor/editSession.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
+import { spacing } from '#src/styles/metrics.js'
 
 const ICON_SIZE = 20
 const ZOOM_FACTOR = 2
@@ -67,5 +68,5 @@ export function PreviewControls ({ session, totalFrameCount, isPlaying, zoom, pl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH }
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH, marginTop: spacing.xs }
 })

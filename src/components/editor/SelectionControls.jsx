@@ -3,7 +3,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Magnet from 'lucide-react-native/icons/magnet'
-import UnfoldHorizontal from 'lucide-react-native/icons/unfold-horizontal'
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -34,22 +34,20 @@ export function SelectionControls ({ session, draggedSelection, totalFrameCount,
   const runAction = useRunAction()
   const selection = useMirroredValue(draggedSelection) ?? session.selection
   const digitCount = Math.max(2, getFractionDigitCount(nudgeFrameCount))
-  const columnWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * spacing.sm) / 3 - spacing.sm
+  const columnWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * spacing.sm) / 3 - spacing.lg
   const fontSize = Math.min(READOUT_FONT_SIZE, columnWidth / (formatTime(totalFrameCount, digitCount).length * CHARACTER_WIDTH_RATIO))
   const lengthText = formatTime(selection.endFrame - selection.startFrame, digitCount)
 
   function renderEdge (edge) {
     const text = formatTime(selection[edge], digitCount)
-    const limitFrame = edge === 'startFrame' ? 0 : totalFrameCount
-    const isAtLimit = selection[edge] === limitFrame
     return (
       <View style={styles.column}>
         <Touchable label={t(`editor.edges.${edge}.type`, { time: text })} onPress={() => onTypeEdge(edge)} style={styles.readout}>
           <Readout label={t(`editor.edges.${edge}.label`)} text={text} fontSize={fontSize} />
         </Touchable>
         <View style={styles.buttons}>
-          <IconButton icon={ChevronLeft} iconSize={ICON_SIZE} label={t(`editor.edges.${edge}.earlier`)} isDisabled={isAtLimit && edge === 'startFrame'} onPress={() => onNudgeEdge(edge, -1)} />
-          <IconButton icon={ChevronRight} iconSize={ICON_SIZE} label={t(`editor.edges.${edge}.later`)} isDisabled={isAtLimit && edge === 'endFrame'} onPress={() => onNudgeEdge(edge, 1)} />
+          <IconButton icon={ChevronLeft} iconSize={ICON_SIZE} label={t(`editor.edges.${edge}.earlier`)} isDisabled={selection[edge] === 0} onPress={() => onNudgeEdge(edge, -1)} />
+          <IconButton icon={ChevronRight} iconSize={ICON_SIZE} label={t(`editor.edges.${edge}.later`)} isDisabled={selection[edge] === totalFrameCount} onPress={() => onNudgeEdge(edge, 1)} />
         </View>
       </View>
     )
@@ -64,7 +62,7 @@ export function SelectionControls ({ session, draggedSelection, totalFrameCount,
         </View>
         <View style={styles.buttons}>
           <IconButton
-            icon={UnfoldHorizontal}
+            icon={MoveHorizontal}
             iconSize={ICON_SIZE}
             label={t('editor.selectAll')}
             isDisabled={selection.endFrame - selection.startFrame === totalFrameCount}
