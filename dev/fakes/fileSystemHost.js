@@ -57,12 +57,13 @@ export function createFileSystemHost ({ deviceDirectory, deviceState }) {
   }
 
   function write (path, contents, position, encoding) {
-    const size = fs.statSync(resolvePath(path), { throwIfNoEntry: false })?.size
+    const absolutePath = resolvePath(path)
+    const size = fs.statSync(absolutePath, { throwIfNoEntry: false })?.size
     if (size === undefined && position > 0) throw createError('ENOENT', `iOS ignores position when it creates ${path}`)
     const byteCount = getBuffer(Buffer.byteLength(contents, encoding)).write(contents, encoding)
     const offset = position < 0 ? size ?? 0 : position
     assertFreeSpace(offset + byteCount - (size ?? 0))
-    withFile(resolvePath(path), size === undefined ? 'w' : 'r+', (descriptor) => fs.writeSync(descriptor, buffer, 0, byteCount, offset))
+    withFile(absolutePath, size === undefined ? 'w' : 'r+', (descriptor) => fs.writeSync(descriptor, buffer, 0, byteCount, offset))
   }
 
   function writeFile (path, contents, encoding) {

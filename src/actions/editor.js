@@ -29,12 +29,16 @@ function openSession ({ store, library }, parameters) {
   store.dispatch(sessionOpened(parameters))
 }
 
+const isSessionCurrent = ({ name, audio, savedDocument }, clip) => (
+  name === clip?.name && audio.filePath === clip.filePath && savedDocument.markerFrames === clip.markerFrames
+)
+
 // Unsaved edits of the same clip are resumed: the user has only been to another page.
 export async function openClipEditor (services, { projectId, clipId }) {
   const session = getSession(services)
   const clip = (await services.library.loadProject(projectId)).clips[clipId]
   const isSameClip = session?.source.projectId === projectId && session.source.clipId === clipId
-  if (isSameClip && (isSessionEdited(session) || session.audio.filePath === clip?.filePath)) return
+  if (isSameClip && (isSessionEdited(session) || isSessionCurrent(session, clip))) return
   if (!clip) throw new AppError('editor.clipNotFound', `Clip ${clipId} does not exist in project ${projectId}`)
 
   services.sync.assertAudioAvailable({ projectId, clipIds: [clipId] })

@@ -15,19 +15,21 @@ import { useRunAction } from '#src/hooks/useRunAction.js'
 import { paths } from '#src/paths.js'
 import { hasEntitlement } from '#src/project/entitlements.js'
 import { selectClipboardSegments } from '#src/store/editor.js'
-import { MAX_CONTENT_WIDTH, spacing } from '#src/styles/metrics.js'
+import { spacing } from '#src/styles/metrics.js'
 
 import { TOOL_ICONS } from './toolIcons.js'
 
 const MIN_COLUMN_WIDTH = 62
+const MAX_COLUMN_WIDTH = 104
+const MAX_SINGLE_ROW_TOOL_COUNT = 6
 const MAX_LABEL_SCALE = 1.3
 
 // When the tools overflow, half a column shows at the edge as the cue to scroll.
 function getGrid ({ toolCount, maxRowCount, width, minColumnWidth }) {
   const fittingColumnCount = Math.floor(width / minColumnWidth)
-  const columnCount = Math.ceil(toolCount / (toolCount > fittingColumnCount ? maxRowCount : 1))
+  const columnCount = Math.ceil(toolCount / (toolCount > Math.min(fittingColumnCount, MAX_SINGLE_ROW_TOOL_COUNT) ? maxRowCount : 1))
   const visibleColumnCount = columnCount <= fittingColumnCount ? columnCount : Math.floor(width / minColumnWidth - 0.5) + 0.5
-  return { columnCount, columnWidth: Math.floor(Math.min(width, columnCount <= 6 ? MAX_CONTENT_WIDTH : width) / visibleColumnCount) }
+  return { columnCount, columnWidth: Math.floor(Math.min(MAX_COLUMN_WIDTH, width / visibleColumnCount)) }
 }
 
 export function EditorToolbar ({ session, isCompact }) {

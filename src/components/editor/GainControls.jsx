@@ -33,13 +33,13 @@ export function GainControls ({ session: { editDocument, selection, pendingGainD
   return (
     <View style={styles.controls}>
       <Slider
-        label={t('editor.tools.gain.name')}
+        label={t(isClipping ? 'editor.gainClips' : 'editor.tools.gain.name')}
         value={pendingGainDb}
         minimum={MIN_GAIN_DB}
         maximum={MAX_GAIN_DB}
         origin={0}
         step={0.5}
-        formatValue={(gainDb) => isClipping ? t('editor.gainClips', { gain: formatDecibels(gainDb) }) : formatDecibels(gainDb)}
+        formatValue={formatDecibels}
         onChange={(gainDb) => runAction(setPendingGain, { gainDb })}
       />
       <View style={styles.buttons}>
@@ -53,5 +53,5 @@ export function GainControls ({ session: { editDocument, selection, pendingGainD
 const styles = StyleSheet.create({
   controls: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: PAGE_MARGIN, paddingTop: PAGE_MARGIN, paddingBottom: spacing.sm, gap: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 }
+  button: { flexGrow: 1 }
 })

@@ -27,20 +27,22 @@ const MARKER_TAP_DISTANCE = 12
 
 function useWaveformGestures ({ viewport, selectionDrag, markerFrames, width, totalFrameCount, onMoveCursor }) {
   const { getSnappedFrame, startDrag, moveDrag, endDrag } = selectionDrag
-  const origin = useSharedValue(null)
+  const pinchOrigin = useSharedValue(null)
+  const panOrigin = useSharedValue(null)
+  const touchX = useSharedValue(0)
 
   const pinch = usePinchGesture({
     testID: 'editor-pinch',
     onActivate: (event) => {
       'worklet'
-      origin.set({ frameCount: viewport.get().frameCount * event.scale, anchorFrame: getFrameForX(viewport.get(), width, event.focalX) })
+      pinchOrigin.set({ frameCount: viewport.get().frameCount * event.scale, anchorFrame: getFrameForX(viewport.get(), width, event.focalX) })
     },
     onUpdate: (event) => {
       'worklet'
       // When one finger lifts, the focal point jumps to the other.
       if (event.numberOfPointers === 1) return
-      const zoomed = clampViewport({ startFrame: 0, frameCount: origin.get().frameCount / event.scale }, totalFrameCount)
-      const startFrame = origin.get().anchorFrame - (event.focalX - WAVEFORM_MARGIN) * getFramesPerPoint(zoomed, width)
+      const zoomed = clampViewport({ startFrame: 0, frameCount: pinchOrigin.get().frameCount / event.scale }, totalFrameCount)
+      const startFrame = pinchOrigin.get().anchorFrame - (event.focalX - WAVEFORM_MARGIN) * getFramesPerPoint(zoomed, width)
       viewport.set(moveViewport(zoomed, startFrame, totalFrameCount))
     }
   })
@@ -51,18 +53,18 @@ function useWaveformGestures ({ viewport, selectionDrag, markerFrames, width, to
     activeOffsetX: [-10, 10],
     onBegin: (event) => {
       'worklet'
-      origin.set({ x: event.x })
+      touchX.set(event.x)
     },
     onActivate: (event) => {
       'worklet'
       const isWholeClipVisible = viewport.get().frameCount >= totalFrameCount
-      if (isWholeClipVisible) startDrag({ edge: null, anchorFrame: getSnappedFrame(origin.get().x), x: event.x - event.translationX })
-      origin.set(viewport.get())
+      if (isWholeClipVisible) startDrag({ edge: null, anchorFrame: getSnappedFrame(touchX.get()), x: event.x - event.translationX })
+      panOrigin.set(viewport.get())
     },
     onUpdate: (event) => {
       'worklet'
-      const startFrame = origin.get().startFrame - event.translationX * getFramesPerPoint(origin.get(), width)
-      viewport.set(moveViewport(origin.get(), startFrame, totalFrameCount))
+      const startFrame = panOrigin.get().startFrame - event.translationX * getFramesPerPoint(panOrigin.get(), width)
+      viewport.set(moveViewport(panOrigin.get(), startFrame, totalFrameCount))
       moveDrag(event.translationX)
     },
     onDeactivate: endDrag

@@ -47,7 +47,7 @@ export default {
   },
   apply: 'Apply',
   cancelGain: 'Cancel gain',
-  gainClips: 'Will distort · {{gain}}',
+  gainClips: 'Gain (will distort)',
   saving: 'Saving',
   savingMessage: 'The earlier version is kept until this finishes.',
   discardTitle: 'Discard your edits?',

@@ -46,7 +46,7 @@ export default {
   },
   apply: '適用',
   cancelGain: 'ゲインをキャンセル',
-  gainClips: '音割れします · {{gain}}',
+  gainClips: 'ゲイン（音割れあり）',
   saving: '保存中',
   savingMessage: '完了するまで、編集前の音声はそのまま残ります。',
   discardTitle: '編集を破棄しますか？',
