@@ -24,7 +24,8 @@ async function renderWindow ({ audioOutput, chunkLoader, timeline, window }) {
     chunks.map(async (chunk) => ({ chunk, contextOffset: contextFrame - startFrame, buffer: await chunkLoader.loadChunk(chunk) }))))
 
   const context = audioOutput.createOfflineContext({ frameCount: window.frameCount })
-  const destination = audioOutput.createGain({ context, gain: GRAPH_ATTENUATION })
+  // For a mono file, this node mixes any stereo region down to the mean of its channels.
+  const destination = audioOutput.createGain({ context, gain: GRAPH_ATTENUATION, channelCount: timeline.channels })
   destination.connect(context.destination)
   const mixer = createMixer({ audioOutput, context, destination, timeline })
   for (const entry of entries) mixer.startChunk(entry)

@@ -86,6 +86,14 @@ test('a mono region in a stereo output has its own samples in both channels', as
   expect(channels.map((samples) => getLargestDifference(samples, source))).toEqual([0, 0])
 })
 
+test('a stereo region in a mono output is the mean of its channels', async () => {
+  const app = await createProjectApp({ clipOptions: [{ durationMs: 100, channels: 2, getSample: (_, channel) => channel === 0 ? 0.5 : -0.25 }] })
+
+  const [samples] = await renderChannels(app, { timeline: createTimeline({ regions: [createRegion(app.clips[0])], channels: 1 }) })
+
+  expect(new Set(samples)).toEqual(new Set([4096]))
+})
+
 test('400 short regions stay within the engine\'s limit on graph size', async () => {
   const app = await createProjectApp({ clipOptions: [{ getSample: createConstant(0.5) }] })
   const regions = Array.from({ length: 400 }, (_, index) => createRegion(app.clips[0], { startFrame: index * 100, frameCount: 100, gain: 0.5 }))
