@@ -18,8 +18,13 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
   let subscriptions = []
   let route = null
   let bufferCount = 0
+  let isRefused = false
 
-  const isStorageFull = async () => await device.getFreeByteCount() < limits.minFreeByteCount
+  // Unknown free space (-1 or a rejection) does not stop a take. A write that fails still does.
+  async function isStorageFull () {
+    const freeByteCount = await device.getFreeByteCount().catch(() => -1)
+    return freeByteCount >= 0 && freeByteCount < limits.minFreeByteCount
+  }
 
   async function reportWriteFailure () {
     onProblem(await isStorageFull() ? 'storageFull' : 'writeFailed')
@@ -47,6 +52,7 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
   }
 
   function handleSamples ({ aligner, samples }) {
+    if (isRefused) return
     const alignedSamples = aligner.alignSamples({ samples, currentFileFrameCount: storage.getFrameCount() })
     const isKept = alignedSamples.length > 0
     if (isKept) appendSamples(alignedSamples)
@@ -66,7 +72,11 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
   return {
     hasPunchIn: synchronization.hasPunchIn,
 
-    // On iOS, starting the context or the recorder restarts their shared engine, so sound is scheduled last.
+    /**
+     * Resolves with false when the disk is too full. That check runs beside the microphone's start,
+     * because its answer would otherwise wait behind the Recorder's first render. Sound is scheduled
+     * last: on iOS, starting the context or the recorder restarts their shared engine.
+     */
     async start () {
       clickTrack.stop()
       recordingSession.begin()
@@ -75,10 +85,12 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
         audioSession.subscribeToRecordingPause(() => onProblem(null))
       ]
       if (synchronization.usesContext) await clickTrack.acquire()
-      await startMicrophone()
+      await Promise.all([startMicrophone(), isStorageFull().then((isFull) => { isRefused = isFull })])
+      if (isRefused) return false
       await synchronization.start(route)
       recordingSession.keepRunningInBackground()
         .catch(() => store.dispatch(showNotice({ messageKey: 'recorder.errors.backgroundUnavailable' })))
+      return true
     },
 
     /** Reopens the input with the new device's format. The notification stays, so this works in the background. */

@@ -13,9 +13,11 @@ import { findUnsavedTakes } from './findUnsavedTakes.js'
 import { measureLatency } from './measureLatency.js'
 import { createRecordingSession } from './recordingSession.js'
 import { TAKE_LIMITS } from './takeLimits.js'
+import { createTakeRecords } from './takeRecord.js'
 import { createTakeSession } from './takeSession.js'
 
-export function createRecorder (services, { limits = TAKE_LIMITS } = {}) {
+export function createRecorder (appServices, { limits = TAKE_LIMITS } = {}) {
+  const services = { ...appServices, takeRecords: createTakeRecords(appServices) }
   const { store } = services
   const emitter = mitt()
   // Shared by all sessions, so that one has released the microphone before the next starts it.
@@ -74,11 +76,9 @@ export function createRecorder (services, { limits = TAKE_LIMITS } = {}) {
 
   return {
     async restoreTake () {
-      try {
-        setRecoveredStorages(await findUnsavedTakes(services))
-      } catch {
-        store.dispatch(showNotice({ messageKey: 'recorder.errors.recoveryFailed' }))
-      }
+      const [{ value: found }] = await Promise.allSettled([findUnsavedTakes(services), recordingSession.checkPermission()])
+      if (found) setRecoveredStorages(found.storages)
+      if (!found || found.hasFailure) store.dispatch(showNotice({ messageKey: 'recorder.errors.recoveryFailed' }))
     },
 
     /** Synchronous, and does no I/O. Returns the session; see takeSession.js for its operations. */
@@ -125,7 +125,7 @@ export function createRecorder (services, { limits = TAKE_LIMITS } = {}) {
       commitTake(services, { storage, projectId: await resolveProjectId(storage.getRecord()) })),
     discardRecoveredTake: ({ id }) => settleRecoveredTake(id, (storage) => storage.discard()),
 
-    measureLatency: (options) => queue.add(() => measureLatency(services, options)),
+    measureLatency: (options) => queue.add(() => measureLatency({ platform: services.platform, recordingSession, ...options })),
 
     subscribeToInput: (listener) => subscribe('input', listener),
     subscribeToBeats: (listener) => subscribe('beat', listener)

@@ -7,7 +7,6 @@ import { AppError } from '#src/errors.js'
 
 import { createCaptureAligner } from './captureAligner.js'
 import { findLatencyMs, SEARCH_FRAME_COUNT, synthesizeTestClick } from './latencyAnalysis.js'
-import { ensureMicrophonePermission } from './recordingSession.js'
 
 const CLICK_COUNT = 6
 const CLICK_INTERVAL_FRAME_COUNT = msToFrames(700)
@@ -55,8 +54,8 @@ async function recordClicks ({ platform: { audioOutput, audioSession, microphone
 }
 
 /** Resolves with `{ outputType, latencyMs }` for the current route. */
-export async function measureLatency ({ platform }, { signal, onProgress }) {
-  const permission = await ensureMicrophonePermission(platform)
+export async function measureLatency ({ platform, recordingSession, signal, onProgress }) {
+  const permission = await recordingSession.requestPermission()
   if (permission !== 'granted') throw new AppError('recorder.microphoneOff', `The microphone permission is ${permission}`)
   let lease
   platform.audioSession.beginRecording()

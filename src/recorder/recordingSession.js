@@ -1,9 +1,10 @@
-// What the system needs while the microphone runs: the session category, audio focus, and the
-// Android notification that keeps the foreground service alive.
+// What the system needs for the microphone to run: the permission, the session category, audio
+// focus, and the Android notification that keeps the foreground service alive.
 
 export function createRecordingSession ({ platform: { audioSession, permissions }, i18n }) {
   let hasRequestedNotifications = false
   let isActive = false
+  let permission = null
 
   const showNotification = () => audioSession.showRecordingNotification({
     title: i18n.t('recorder.notification.title'),
@@ -11,7 +12,22 @@ export function createRecordingSession ({ platform: { audioSession, permissions 
     pauseLabel: i18n.t('common.pause')
   })
 
+  async function checkPermission () {
+    permission = await permissions.getMicrophoneStatus()
+    return permission
+  }
+
   return {
+    // Both systems end the process when the permission is revoked, so a grant needs no second check.
+    hasPermission: () => permission === 'granted',
+    checkPermission,
+
+    /** Prompts if the system still allows it. Resolves with 'granted', 'denied' or 'blocked'. */
+    async requestPermission () {
+      if (await checkPermission() === 'denied') permission = await permissions.requestMicrophone()
+      return permission
+    },
+
     begin () {
       isActive = true
       audioSession.beginRecording()
@@ -32,10 +48,4 @@ export function createRecordingSession ({ platform: { audioSession, permissions 
       await audioSession.hideRecordingNotification()
     }
   }
-}
-
-/** Prompts if the system still allows it. Resolves with 'granted', 'denied' or 'blocked'. */
-export async function ensureMicrophonePermission ({ permissions }) {
-  const status = await permissions.getMicrophoneStatus()
-  return status === 'denied' ? permissions.requestMicrophone() : status
 }

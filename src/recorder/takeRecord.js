@@ -4,10 +4,12 @@
 import { audioDescriptorSchema, idSchema, MAX_MARKER_COUNT, tempoSchema } from '@riffatlas/functions/shared/entities.js'
 import { z } from 'zod'
 
-export const TAKE_KEY_PREFIX = 'take/'
+// Lists the takes that may have a record, so that the launch need not enumerate the database's keys.
+const TAKE_IDS_KEY = 'takeIds'
+
 export const TAKES_DIRECTORY = 'takes'
 
-export const getTakeKey = (id) => `${TAKE_KEY_PREFIX}${id}`
+export const getTakeKey = (id) => `take/${id}`
 export const getTakeFilePath = (fileId) => `${TAKES_DIRECTORY}/${fileId}.wav`
 
 const takeFilePathSchema = z.string().regex(/^takes\/[\w-]+\.wav$/)
@@ -44,3 +46,27 @@ export const createTakeRecord = ({ id, createdAt, ...fields }) => ({
   markerFrames: [],
   ...fields
 })
+
+export function createTakeRecords ({ database }) {
+  let ids = []
+
+  return {
+    /** Also removes what saved and discarded takes have left. An invalid record stays untouched. */
+    async readAll () {
+      ids = z.array(idSchema).catch([]).parse(await database.getRecord(TAKE_IDS_KEY))
+      if (ids.length === 0) return []
+      const valuesByKey = await database.getRecords(ids.map(getTakeKey))
+      const emptyKeys = Object.keys(valuesByKey).filter((key) => valuesByKey[key] === null)
+      ids = ids.filter((id) => valuesByKey[getTakeKey(id)] !== null)
+      if (emptyKeys.length > 0) await database.removeRecords(ids.length === 0 ? [...emptyKeys, TAKE_IDS_KEY] : emptyKeys)
+      return Object.values(valuesByKey).flatMap((value) => takeRecordSchema.safeParse(value).data ?? [])
+    },
+
+    write (record) {
+      if (!ids.includes(record.id)) ids = [...ids, record.id]
+      return database.setRecords({ [getTakeKey(record.id)]: record, [TAKE_IDS_KEY]: ids })
+    },
+
+    remove: (id) => database.removeRecords([getTakeKey(id)])
+  }
+}

@@ -13,7 +13,6 @@ import { createCapture } from './capture.js'
 import { createClickTrack } from './clickTrack.js'
 import { commitTake } from './commitTake.js'
 import { createInputMonitor } from './inputMonitor.js'
-import { ensureMicrophonePermission } from './recordingSession.js'
 import { CLICK_LEAD_FRAME_COUNT } from './startPlan.js'
 import { createTakeRecord } from './takeRecord.js'
 import { createTakeStorage } from './takeStorage.js'
@@ -95,13 +94,6 @@ export function createTakeSession ({ services, limits, queue, recordingSession, 
     }
   }
 
-  async function findObstacle () {
-    const [permission, freeByteCount] = await Promise.all([ensureMicrophonePermission(platform), platform.device.getFreeByteCount()])
-    if (permission !== 'granted') return { permission }
-    if (freeByteCount < limits.minFreeByteCount) return { permission, problem: 'storageFull' }
-    return storage.getFrameCount() >= limits.maxFrameCount ? { permission, problem: 'lengthLimit' } : null
-  }
-
   function createCaptureWith (backing) {
     // An event that was queued for an earlier capture must not affect a later one.
     const enqueueIfCurrent = (operation) => enqueue(() => capture === createdCapture && operation())
@@ -122,17 +114,24 @@ export function createTakeSession ({ services, limits, queue, recordingSession, 
     return createdCapture
   }
 
+  async function refuseStart (fields) {
+    await pause(null)
+    setState({ status: getIdleStatus(), ...fields })
+  }
+
+  // With the permission known, nothing is awaited before the microphone starts.
   async function record (backing) {
     if (capture) return
+    if (storage.getFrameCount() >= limits.maxFrameCount) return refuseStart({ problem: 'lengthLimit' })
+    const permission = recordingSession.hasPermission() ? 'granted' : await recordingSession.requestPermission()
+    if (permission !== 'granted') return refuseStart({ permission })
     try {
-      const obstacle = await findObstacle()
-      if (obstacle) return setState({ status: getIdleStatus(), ...obstacle })
       capture = createCaptureWith(backing)
-      await capture.start()
-      setState({ status: capture.hasPunchIn ? 'countingIn' : 'recording', permission: 'granted', problem: null, audio: null })
+      if (!await capture.start()) return await refuseStart({ permission, problem: 'storageFull' })
+      setState({ status: capture.hasPunchIn ? 'countingIn' : 'recording', permission, problem: null, audio: null })
     } catch {
-      await pause('startFailed')
-      setState({ status: getIdleStatus(), problem: 'startFailed' })
+      const currentPermission = await recordingSession.checkPermission()
+      await refuseStart({ permission: currentPermission, problem: currentPermission === 'granted' ? 'startFailed' : null })
     }
   }
 

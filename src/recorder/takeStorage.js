@@ -6,9 +6,8 @@ import PQueue from 'p-queue'
 import { getTakeFilePath, getTakeKey } from './takeRecord.js'
 
 /** `storedFrameCount` is given for a take that is already on disk. Otherwise the first append creates it. */
-export function createTakeStorage ({ services: { database, audioFiles, library, generateId }, record: initialRecord, storedFrameCount }) {
+export function createTakeStorage ({ services: { takeRecords, audioFiles, library, generateId }, record: initialRecord, storedFrameCount }) {
   const queue = new PQueue({ concurrency: 1 })
-  const key = getTakeKey(initialRecord.id)
   // Buffers stay here until they are on disk, so a failed write is retried and leaves no gap.
   const pendingBuffers = []
   let record = initialRecord
@@ -20,7 +19,7 @@ export function createTakeStorage ({ services: { database, audioFiles, library, 
   async function storeRecord (fields = {}) {
     const previousRecord = record
     const nextRecord = { ...record, ...fields }
-    await database.setRecords({ [key]: nextRecord })
+    await takeRecords.write(nextRecord)
     record = record === previousRecord ? nextRecord : { ...record, ...fields }
     storedRecord = nextRecord
   }
@@ -74,7 +73,7 @@ export function createTakeStorage ({ services: { database, audioFiles, library, 
     const releaseFile = library.retainFiles(() => [filePath])
     try {
       await storeRecord({ destinationFilePath: filePath })
-      await commitAudio({ audio: await audioFiles.moveAudio({ audio, toPath: filePath }), record, records: { [key]: null } })
+      await commitAudio({ audio: await audioFiles.moveAudio({ audio, toPath: filePath }), record, records: { [getTakeKey(record.id)]: null } })
     } catch (error) {
       // If this fails too, the file stays retained, and the next attempt or launch repairs it.
       await repair()
@@ -89,7 +88,7 @@ export function createTakeStorage ({ services: { database, audioFiles, library, 
     if (storedRecord) {
       await repair()
       await audioFiles.removeAudio(record.filePath)
-      await database.removeRecords([key])
+      await takeRecords.remove(record.id)
     }
     isClosed = true
   }

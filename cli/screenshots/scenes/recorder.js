@@ -107,6 +107,7 @@ export const scenes = {
   },
   'recorder-re-record': (phone) => openRecorder(phone, { getTarget: (replaceClipId) => ({ replaceClipId }) }),
   'recorder-layer-ready': openLayer,
+  'recorder-layer-uncalibrated': (phone) => openLayer(phone, { earphones: 'bluetooth' }),
   'recorder-layer-recording': async (phone) => {
     await openLayer(phone, { earphones: 'wired' })
     await pressButton(phone, 'recorder.metronome.title')

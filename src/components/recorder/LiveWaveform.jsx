@@ -16,6 +16,8 @@ import { FRAMES_PER_LIVE_BIN } from '#src/recorder/inputMonitor.js'
 import { BAR_GAP, BAR_PITCH, BAR_WIDTH, createLinesPath, createMarkersPath, toDisplayAmplitude } from './waveformShapes.js'
 
 const POINTS_PER_FRAME = BAR_PITCH / FRAMES_PER_LIVE_BIN
+// The newest buffer scrolls in from the recording position, never across it.
+const BUFFER_WIDTH = BUFFER_FRAME_COUNT * POINTS_PER_FRAME
 const POSITION_FRACTION = 0.77
 // Bins drawn beyond each edge, which scroll into view before the next buffer arrives.
 const OVERSCAN_BIN_COUNT = 4
@@ -36,7 +38,7 @@ function Track ({ input, tempo, markerFrames, width, height }) {
   const positionX = Math.round(width * POSITION_FRACTION)
   const endX = input.frameCount * POINTS_PER_FRAME
   const scrollX = useSharedValue(endX)
-  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: positionX - scrollX.get() }] }))
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: positionX - BUFFER_WIDTH - scrollX.get() }] }))
 
   useEffect(() => {
     const isContinuous = endX > scrollX.get() && endX - scrollX.get() <= 2 * OVERSCAN_BIN_COUNT * BAR_PITCH
@@ -69,18 +71,20 @@ function Track ({ input, tempo, markerFrames, width, height }) {
   )
 }
 
-export function LiveWaveform (props) {
+export function LiveWaveform ({ children, ...props }) {
   const [size, setSize] = useState(null)
 
   return (
     <View aria-hidden style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {size && <Track {...props} width={size.width} height={size.height} />}
+      <View style={styles.overlay}>{children}</View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 2, minHeight: 56, overflow: 'hidden', pointerEvents: 'none' },
+  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   baseline: { position: 'absolute', top: '50%', right: 0, height: 1 },
   position: { position: 'absolute', top: 0, bottom: 0, width: 2 }
 })

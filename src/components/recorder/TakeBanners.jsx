@@ -5,15 +5,18 @@ import Headphones from 'lucide-react-native/icons/headphones'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
 
 import { Banner } from '#src/components/common/Banner.jsx'
 import { useOutputType } from '#src/hooks/useOutputType.js'
+import { paths } from '#src/paths.js'
 import { isClickMuted } from '#src/recorder/clickTrack.js'
 
 const WARNING_PROBLEMS = ['interrupted', 'routeChanged', 'lengthLimit']
 
 export function TakeBanners ({ take }) {
   const { t } = useTranslation()
+  const navigate = useNavigate()
   const outputType = useOutputType()
   const { metronomeOutput, roundTripLatencyMsByRoute } = useSelector((state) => state.settings)
   const { problem, hasAudio, status, layerClipId } = take
@@ -34,7 +37,9 @@ export function TakeBanners ({ take }) {
       {take.isSilent && <Banner icon={MicOff} message={t('recorder.warnings.silence')} />}
       {isMuted && <Banner icon={Headphones} message={t('recorder.warnings.clickMuted')} />}
       {layerClipId !== null && hasNoEarphones && <Banner icon={Headphones} message={t('recorder.warnings.layerWithoutEarphones')} />}
-      {isUncalibrated && !hasNoEarphones && <Banner tone='info' message={t('recorder.warnings.uncalibrated')} />}
+      {isUncalibrated && !hasNoEarphones && (
+        <Banner tone='info' message={t('recorder.warnings.uncalibrated')} actionLabel={t('recorder.latency.open')} onAction={() => navigate(paths.latency())} />
+      )}
     </>
   )
 }

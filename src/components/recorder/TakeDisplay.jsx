@@ -9,7 +9,6 @@ import { useSelector } from 'react-redux'
 
 import { pausePlayback } from '#src/actions/playback.js'
 import { addTakeMarker } from '#src/actions/recording.js'
-import { SAMPLE_RATE } from '#src/audio/constants.js'
 import { Button } from '#src/components/common/Button.jsx'
 import { DisplayPanel } from '#src/components/common/DisplayPanel.jsx'
 import { Slider } from '#src/components/common/Slider.jsx'
@@ -17,7 +16,7 @@ import { Text } from '#src/components/common/Text.jsx'
 import { formatPosition } from '#src/formatting/durations.js'
 import { useListenBack } from '#src/hooks/useListenBack.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
-import { useTakeInput } from '#src/hooks/useTakeInput.js'
+import { useMetronomeBeat, useTakeInput } from '#src/hooks/useTakeInput.js'
 import { getBackingLayers } from '#src/recorder/takeTimelines.js'
 import { selectProjectState } from '#src/store/projects.js'
 import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
@@ -38,6 +37,12 @@ function selectLyrics (state, { projectId, layerClipId, replaceClipId }) {
   return clipIds.map((id) => projectState.clips[id]?.lyricsText).find(Boolean) ?? ''
 }
 
+// Large enough to follow from a music stand, and the only count there is when the click is muted.
+function CountInNumber () {
+  const count = useMetronomeBeat()?.remainingCountInBeatCount
+  return count > 0 && <Text variant='displayLarge' color='playhead' isGlowing>{String(count)}</Text>
+}
+
 function LiveInput ({ take, lyrics }) {
   const input = useTakeInput()
   const isLive = take.status === 'recording' || take.status === 'countingIn'
@@ -45,7 +50,9 @@ function LiveInput ({ take, lyrics }) {
   return (
     <>
       <TakeTimer frameCount={input.frameCount} isCompact={lyrics !== ''} />
-      <LiveWaveform input={input} tempo={take.tempo} markerFrames={take.markerFrames} />
+      <LiveWaveform input={input} tempo={take.tempo} markerFrames={take.markerFrames}>
+        {take.status === 'countingIn' && <CountInNumber />}
+      </LiveWaveform>
       {lyrics !== '' && <ScrollView nestedScrollEnabled style={styles.lyrics}><Text variant='bodyLarge'>{lyrics}</Text></ScrollView>}
       <LevelMeter {...(isLive ? input : {})} style={styles.meter} />
     </>
@@ -94,7 +101,6 @@ function PausedTake ({ take }) {
         value={positionFrame ?? 0}
         minimum={0}
         maximum={frameCount}
-        step={SAMPLE_RATE / 100}
         formatValue={(frame) => `${formatPosition(frame)} / ${formatPosition(frameCount)}`}
         onCommit={seek}
         style={styles.position}
@@ -134,7 +140,7 @@ export function TakeDisplay ({ take }) {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
-  lyrics: { flexGrow: 5, flexBasis: 96, marginHorizontal: PAGE_MARGIN, marginTop: spacing.sm },
+  lyrics: { flexGrow: 3, height: 84, marginHorizontal: PAGE_MARGIN, marginTop: spacing.sm },
   meter: { marginHorizontal: PAGE_MARGIN, marginVertical: spacing.md },
   position: { marginHorizontal: PAGE_MARGIN, marginTop: spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: PAGE_MARGIN, paddingBottom: spacing.md },

@@ -36,7 +36,7 @@ function Overview ({ audio, markerFrames, positionFrame, width, height }) {
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path d={createMarkersPath({ xs: markerFrames.map(toX), height })} fill={colors.playhead} />
       </Svg>
-      <View style={[styles.playhead, { left: toX(positionFrame ?? audio.frameCount), backgroundColor: colors.playhead }]} />
+      {positionFrame !== null && <View style={[styles.playhead, { left: toX(positionFrame), backgroundColor: colors.playhead }]} />}
     </View>
   )
 }

@@ -50,7 +50,7 @@ export default {
   warnings: {
     clickMuted: 'No earphones, so the click is muted.',
     layerWithoutEarphones: 'Use earphones, or the microphone records the backing too.',
-    uncalibrated: 'For tight timing, run the latency test in Settings with these earphones.',
+    uncalibrated: 'Layers land late until the latency of these earphones is measured.',
     silence: 'Nothing is coming in. Check that the microphone isn’t muted or in use by another app.',
     nearLimit: 'A take stops at 4 hours. Less than 5 minutes are left.'
   },
@@ -100,6 +100,7 @@ export default {
     outputs: { speaker: 'Speaker', wired: 'Wired earphones', bluetooth: 'Bluetooth' },
     speakerInstruction: 'Turn the volume up and keep the room quiet. The test plays six clicks.',
     earphonesInstruction: 'Take the earphones off, hold one against the microphone and turn the volume up. The test plays six clicks.',
+    open: 'Measure',
     start: 'Start test',
     listening: 'Listening',
     measured: 'Measured {{latencyMs}} ms and saved it for this output.',

@@ -46,7 +46,7 @@ export default {
   warnings: {
     clickMuted: 'イヤホン未接続のため、クリックは消音中です。',
     layerWithoutEarphones: 'イヤホンを使わないと、再生音も一緒に録音されます。',
-    uncalibrated: 'タイミングを合わせるには、このイヤホンで設定のレイテンシー測定を行ってください。',
+    uncalibrated: 'このイヤホンのレイテンシーが未測定のため、レイヤーが遅れて録音されます。',
     silence: '音が入っていません。マイクがミュートされていないか、ほかのアプリが使っていないか確認してください。',
     nearLimit: '1テイクは最長4時間です。残り5分を切りました。'
   },
@@ -95,6 +95,7 @@ export default {
     outputs: { speaker: 'スピーカー', wired: '有線イヤホン', bluetooth: 'Bluetooth' },
     speakerInstruction: '静かな場所で音量を上げてください。クリック音が6回鳴ります。',
     earphonesInstruction: 'イヤホンを耳から外してマイクに近づけ、音量を上げてください。クリック音が6回鳴ります。',
+    open: '測定',
     start: '測定を開始',
     listening: '測定中',
     measured: '測定結果は {{latencyMs}} ms でした。この出力の設定として保存しました。',

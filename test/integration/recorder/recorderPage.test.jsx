@@ -7,7 +7,11 @@ import { createTestDevice } from '#test/support/createTestDevice.js'
 import { feedCounter, getAudioControls, getTake, launchRecorder, listAllClips } from '#test/support/recording.js'
 import { renderApp } from '#test/support/renderApp.jsx'
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+async function press (name) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
+
 const feedTone = (app, options) => act(async () => getAudioControls(app).feedTone(options))
 
 async function pressQuickRecord (state) {
