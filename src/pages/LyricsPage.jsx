@@ -15,7 +15,7 @@ import { Dialog } from '#src/components/common/Dialog.jsx'
 import { IconButton } from '#src/components/common/IconButton.jsx'
 import { Page } from '#src/components/common/Page.jsx'
 import { PageHeader } from '#src/components/common/PageHeader.jsx'
-import { TextField } from '#src/components/common/TextField.jsx'
+import { LyricsField } from '#src/components/lyrics/LyricsField.jsx'
 import { useCommit } from '#src/hooks/useCommit.js'
 import { useGoBack } from '#src/hooks/useGoBack.js'
 import { useLeaveConfirmation } from '#src/hooks/useLeaveConfirmation.js'
@@ -70,21 +70,13 @@ export function LyricsPage () {
   )
 
   return (
-    <Page header={header} isScrollable>
+    <Page header={header}>
       {isDeleted && <Banner tone='error' message={t('map.lyrics.clipDeleted')} />}
-      <TextField
-        label={t('map.lyrics.label')}
+      <LyricsField
         value={text}
         onChangeText={setDraftText}
-        placeholder={t('map.lyrics.placeholder')}
-        hint={t('map.lyrics.hint')}
         error={excessCount > 0 ? t('map.lyrics.tooLong', { count: excessCount }) : undefined}
-        multiline
         autoFocus={savedText === ''}
-        autoCorrect={false}
-        textAlignVertical='top'
-        style={styles.field}
-        inputStyle={styles.input}
       />
       <Dialog
         isVisible={isConfirming}
@@ -102,7 +94,5 @@ export function LyricsPage () {
 }
 
 const styles = StyleSheet.create({
-  saveButton: { marginHorizontal: spacing.sm },
-  field: { flex: 1 },
-  input: { alignSelf: 'stretch' }
+  saveButton: { marginLeft: spacing.sm, marginRight: 10 }
 })

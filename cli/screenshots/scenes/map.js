@@ -28,7 +28,7 @@ async function openDemoMap (phone, prepareProject) {
 
 async function openNodeMenu (phone, { clipIndex = 1, prepareProject } = {}) {
   const demo = await openDemoMap(phone, prepareProject)
-  await phone.longPress(demo.nodes[clipIndex])
+  await demo.nodes[clipIndex].locator('..').getByRole('button').last().tap()
   return demo
 }
 
@@ -102,7 +102,7 @@ export const scenes = {
     await tapButton(phone, 'map.menu.select')
     await nodes[0].tap()
   },
-  'map-20-clips': openLargeMap(20),
+  'map-50-clips': openLargeMap(50),
   'map-1000-clips': openLargeMap(1000),
   'map-lyrics-empty': openLyrics,
   'map-lyrics': async (phone) => (await openLyrics(phone)).fill(LYRICS_TEXT),

@@ -1,4 +1,5 @@
 import { watchReactCommits } from '#dev/browser/reactCommits.js'
+import { getPreferencesKey } from '#src/library/recordKeys.js'
 import { paths } from '#src/paths.js'
 import { openTestPhone } from '#test/e2e/support/openTestPhone.js'
 import { waitUntil } from '#test/support/waitUntil.js'
@@ -19,6 +20,10 @@ async function openMap (phone) {
   await nodes[0].tap({ trial: true })
   const getProjectState = () => phone.evaluate(({ services }, projectId) => services.library.loadProject(projectId), projectId)
   return { projectId, clipIds, nodes, getProjectState, getFirstClip: async () => (await getProjectState()).clips[clipIds[0]] }
+}
+
+function waitForPreferences (phone, { projectId }) {
+  return waitUntil(() => phone.evaluate(({ services }, key) => services.database.getRecord(key), getPreferencesKey(projectId)))
 }
 
 async function getCenter (locator) {
@@ -76,13 +81,21 @@ test('a pinch zooms about its centre', async () => {
   expect(Math.hypot(zoomedCenter.x - center.x, zoomedCenter.y - center.y)).toBeLessThan(8)
 })
 
+test('a pinch that starts on a node continues into the overview', async () => {
+  const phone = await openTestPhone()
+  const map = await openMap(phone)
+  const { x, y } = await getCenter(map.nodes[0])
+  await phone.pinch({ center: { x: x + 130, y }, startDistance: 260, endDistance: 30, stepCount: 40 })
+  const { viewport } = await waitForPreferences(phone, map)
+  expect([viewport.scale, await map.getFirstClip()]).toMatchObject([0.25, { x: 0, y: 0 }])
+})
+
 test('the viewport is the same after a restart', async () => {
   const phone = await openTestPhone()
   const map = await openMap(phone)
   await phone.page.getByRole('button', { name: 'Zoom to fit' }).tap()
   await waitUntil(async () => Math.abs((await map.nodes[0].boundingBox()).x - 16) < 0.01)
-  await phone.drag(map.nodes[1], map.nodes[0])
-  await waitUntil(async () => (await map.getProjectState()).clips[map.clipIds[1]].x === 0)
+  await waitForPreferences(phone, map)
   await phone.reload()
   await phone.navigate(paths.map(map))
   await map.nodes[1].tap({ trial: true })
@@ -92,7 +105,7 @@ test('the viewport is the same after a restart', async () => {
 test('a long press opens the node menu', async () => {
   const phone = await openTestPhone()
   const map = await openMap(phone)
-  await phone.longPress(map.nodes[1])
+  await phone.drag(map.nodes[1], map.nodes[1], { stepCount: 0, isReleased: false })
   expect(await phone.page.getByRole('dialog').getByRole('heading').textContent()).toBe('B')
 })
 

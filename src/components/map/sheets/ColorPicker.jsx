@@ -1,6 +1,5 @@
 // The row of clip colours. It wraps to two rows where eight touch targets do not fit.
 
-import { CLIP_COLORS } from '@riffatlas/functions/shared/entities.js'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Touchable } from '#src/components/common/Touchable.jsx'
@@ -14,11 +13,12 @@ export function ColorPicker ({ value, onChange }) {
   const { t } = useTranslation()
   const { colors, clipColors } = useAppTheme()
   const { width } = useWindowDimensions()
-  const isSingleRow = CLIP_COLORS.length * TOUCH_TARGET_SIZE <= width - 2 * (PAGE_MARGIN - OUTER_MARGIN)
+  const colorNames = Object.keys(clipColors)
+  const isSingleRow = colorNames.length * TOUCH_TARGET_SIZE <= width - 2 * (PAGE_MARGIN - OUTER_MARGIN)
 
   return (
     <View role='radiogroup' aria-label={t('map.menu.color')} style={styles.row}>
-      {CLIP_COLORS.map((color) => (
+      {colorNames.map((color) => (
         <Touchable key={color} role='radio' aria-checked={color === value} label={t(`map.colors.${color}`)} onPress={() => onChange(color)} style={[styles.target, !isSingleRow && styles.wideTarget]}>
           <View style={[styles.ring, { borderColor: color === value ? colors.onSurface : colors.surface }]}>
             <View style={[styles.swatch, { backgroundColor: clipColors[color] }]} />
