@@ -16,12 +16,15 @@ async function getPoint (target) {
 export async function createTouch (page) {
   const session = await page.context().newCDPSession(page)
   const sendTouches = (type, points) => session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map(({ x, y }, id) => ({ x, y, id })) })
-  const release = () => sendTouches('touchEnd', [])
+
+  async function release () {
+    await delay(REST_DURATION_MS)
+    await sendTouches('touchEnd', [])
+  }
 
   async function moveTouches ({ getPoints, stepCount = DEFAULT_STEP_COUNT, isReleased = true }) {
     await sendTouches('touchStart', getPoints(0))
     for (let stepIndex = 1; stepIndex <= stepCount; stepIndex++) await sendTouches('touchMove', getPoints(stepIndex / stepCount))
-    await delay(REST_DURATION_MS)
     if (isReleased) await release()
   }
 
@@ -31,7 +34,8 @@ export async function createTouch (page) {
     async longPress (target) {
       await sendTouches('touchStart', [await getPoint(target)])
       await delay(LONG_PRESS_DURATION_MS)
-      await release()
+      // Chromium would follow touchEnd with a click on whatever has opened under the finger.
+      await sendTouches('touchCancel', [])
     },
     // With isReleased false, the finger stays down until release().
     async drag (fromTarget, toTarget, options) {
