@@ -70,12 +70,12 @@ test('acceptance check 12: a clip recorded offline reaches the collaborator with
   await pressButton(owner, 'Record')
   await owner.page.getByLabel(/^Elapsed time 0:0[1-9]/).waitFor()
   await pressButton(owner, 'Save')
-  await getNode(owner, 'Take 1').waitFor()
-  expect(await getNode(collaborator, 'Take 1').count()).toBe(0)
+  await getNode(owner, 'Take 2').waitFor()
+  expect(await getNode(collaborator, 'Take 2').count()).toBe(0)
 
   await owner.setState({ isOnline: true })
 
-  const downloadedNode = collaborator.page.getByRole('button', { name: /^Take 1, (?!.*download)/i })
+  const downloadedNode = collaborator.page.getByRole('button', { name: /^Take 2, (?!.*download)/i })
   await expect(downloadedNode.waitFor({ timeout: 30_000 })).resolves.toBeUndefined()
 }, TEST_TIMEOUT_MS)
 
