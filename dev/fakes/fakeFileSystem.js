@@ -33,6 +33,7 @@ export function createFakeFileSystem ({ fileSystem }) {
   return {
     DocumentDirectoryPath: fileSystem.DocumentDirectoryPath,
     CachesDirectoryPath: fileSystem.CachesDirectoryPath,
+    TemporaryDirectoryPath: fileSystem.TemporaryDirectoryPath,
     exists: (path) => fileSystem.exists(path),
     stat: async (path) => addFileMethods(await fileSystem.stat(path)),
     readDir: async (path) => (await fileSystem.readDir(path)).map(addFileMethods),

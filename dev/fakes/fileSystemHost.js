@@ -29,7 +29,7 @@ function describeEntry (path) {
 }
 
 export function createFileSystemHost ({ deviceDirectory, deviceState }) {
-  const { documents, caches } = getDeviceDirectories(deviceDirectory)
+  const { documents, caches, temporary } = getDeviceDirectories(deviceDirectory)
   const resolvePath = (path) => resolveDevicePath({ deviceDirectory, path })
   let buffer = Buffer.alloc(0)
 
@@ -103,6 +103,7 @@ export function createFileSystemHost ({ deviceDirectory, deviceState }) {
   return {
     DocumentDirectoryPath: documents,
     CachesDirectoryPath: caches,
+    TemporaryDirectoryPath: temporary,
     ...Object.fromEntries(Object.entries(operations).map(([name, operation]) => [name, defer(operation)])),
     ...createFileTransferHost({ resolvePath, deviceState })
   }
