@@ -5,6 +5,7 @@ import { getAudioByteCount } from '@riffatlas/functions/shared/syncProtocol.js'
 import isEqual from 'fast-deep-equal'
 
 import { AppError } from '#src/errors.js'
+import { markAudioAvailable } from '#src/store/playback.js'
 import { selectProjectState } from '#src/store/projects.js'
 import { selectDownloadingClipIds, setDownloadingClipIds } from '#src/store/sync.js'
 
@@ -14,6 +15,7 @@ import { createTransferTask } from './transferTask.js'
 
 // Recording stops at 200 MB, so a download must not be what takes the device below that.
 const RESERVED_BYTE_COUNT = 250 * 1000 * 1000
+const UNOBTAINABLE_CODES = ['sync.mediaMissing', 'sync.mediaDamaged']
 
 export function createDownloads ({ mediaStore, audioFiles, platform, store, clock }, { projectId, queue, isActive, canRun, onChange, onRefused }) {
   const missingFilePaths = new Set()
@@ -21,9 +23,11 @@ export function createDownloads ({ mediaStore, audioFiles, platform, store, cloc
 
   const listClips = () => Object.values(selectProjectState(store.getState(), projectId)?.clips ?? {})
   const listMissingClips = () => missingFilePaths.size > 0 ? listClips().filter((clip) => missingFilePaths.has(clip.filePath)) : []
+  // Such a clip is shown as having no audio, not as downloading.
+  const isUnobtainable = (clip) => UNOBTAINABLE_CODES.includes(transferTask.getRefusal(getRemoteKey(clip.filePath))?.code)
 
   function publishMissingClips () {
-    const clipIds = listMissingClips().map((clip) => clip.id)
+    const clipIds = listMissingClips().filter((clip) => !isUnobtainable(clip)).map((clip) => clip.id)
     if (isActive() && !isEqual(clipIds, Object.keys(selectDownloadingClipIds(store.getState(), projectId)))) {
       store.dispatch(setDownloadingClipIds({ projectId, clipIds }))
     }
@@ -34,7 +38,7 @@ export function createDownloads ({ mediaStore, audioFiles, platform, store, cloc
     const { remoteId, userId } = queue.link
     await mediaStore.download(getMediaKey({ remoteId, remoteKey }), temporaryPath, { ...options, userId })
     if (await audioFiles.checkAudio({ ...clip, filePath: temporaryPath }) !== 'ok') {
-      throw new AppError('sync.mediaDamaged', `Key ${remoteKey} is not a WAV file of ${clip.frameCount} frames`, { name: clip.name })
+      throw new AppError('sync.mediaDamaged', `Key ${remoteKey} is not a WAV file of ${clip.frameCount} frames`)
     }
     const audio = await audioFiles.describeAudio(temporaryPath)
     // Without a record that names it, the file would be taken for an orphan.
@@ -42,6 +46,7 @@ export function createDownloads ({ mediaStore, audioFiles, platform, store, cloc
     await audioFiles.moveIntoProject({ audio, projectId, filePath: clip.filePath })
     missingFilePaths.delete(clip.filePath)
     downloadedFilePaths.add(clip.filePath)
+    store.dispatch(markAudioAvailable({ filePaths: [clip.filePath] }))
   }
 
   async function downloadItem ({ clip, remoteKey }, options) {
@@ -63,7 +68,10 @@ export function createDownloads ({ mediaStore, audioFiles, platform, store, cloc
     listItems: () => listMissingClips().map((clip) => ({ clip, remoteKey: getRemoteKey(clip.filePath), name: clip.name })),
     transferItem: downloadItem,
     onChange,
-    onRefused
+    onRefused () {
+      publishMissingClips()
+      onRefused()
+    }
   })
 
   // The clips are read before the directory, so a file that is added meanwhile is never thought missing.

@@ -8,7 +8,6 @@ import { AppError } from '#src/errors.js'
 import { listEntities } from '#src/project/projectState.js'
 
 import { createOpContents } from './createOpContents.js'
-import { getFilePath } from './mediaKeys.js'
 import { createLink, getLinkKey, getOpKey, getTimestampKey, readSyncRecords } from './syncRecords.js'
 
 const NO_PREPARATION = { records: {}, onCommitted () {} }
@@ -99,10 +98,6 @@ export function createOpQueue ({ database, clock, generateId }) {
     prepareLinkUpdate,
     updateLink,
     removeOps,
-    hasPendingOps: async (projectId) => (await loadQueue(projectId)).ops.length > 0,
-    async listFilePaths (projectId) {
-      const { ops } = await loadQueue(projectId)
-      return ops.filter(({ fields }) => fields.remoteKey).map(({ fields }) => getFilePath({ projectId, remoteKey: fields.remoteKey }))
-    }
+    hasPendingOps: async (projectId) => (await loadQueue(projectId)).ops.length > 0
   }
 }

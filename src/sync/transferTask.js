@@ -2,6 +2,7 @@
 // repeated until `requestNow`; any other failure is retried with backoff, after the other clips.
 
 import { isRetryableError } from '#src/auth/backendErrors.js'
+import { AppError } from '#src/errors.js'
 
 import { createRetryingTask, isRefusal } from './retryingTask.js'
 
@@ -52,11 +53,13 @@ export function createTransferTask ({ clock, canRun, listItems, transferItem, on
       return task.requestNow()
     },
     abort: () => abortController?.abort(),
-    isRefused: (remoteKey) => refusalsByKey.has(remoteKey),
+    getRefusal: (remoteKey) => refusalsByKey.get(remoteKey),
     getProgress: () => progress,
     getError () {
       const refusedItem = refusalsByKey.size > 0 && listItems().find(({ remoteKey }) => refusalsByKey.has(remoteKey))
-      return refusedItem ? refusalsByKey.get(refusedItem.remoteKey) : task.getError()
+      if (!refusedItem) return task.getError()
+      const { code, message, details } = refusalsByKey.get(refusedItem.remoteKey)
+      return new AppError(code, message, { ...details, name: refusedItem.name })
     }
   }
 }

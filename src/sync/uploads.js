@@ -44,6 +44,7 @@ export function createUploads ({ mediaStore, store, clock }, { projectId, queue,
       return task.requestNow()
     },
     isStored: (remoteKey) => storedKeys.has(remoteKey),
+    isRefused: (remoteKey) => task.getRefusal(remoteKey) !== undefined,
     forgetUnusedKeys () {
       const usedKeys = new Set(queue.ops.map(({ fields }) => fields.remoteKey))
       for (const remoteKey of storedKeys) {

@@ -45,9 +45,11 @@ test('acceptance check 12: a clip added offline reaches the collaborator within 
   await owner.services.sync.waitUntilIdle()
   expect(selectSyncStatus(owner.services.store.getState(), owner.projectId)).toMatchObject({ waitingReason: 'offline', pendingOpCount: 1 })
   owner.device.state.set({ isOnline: true })
-  await owner.services.sync.waitUntilIdle()
-  await clock.advance(15_000)
-  await collaborator.services.sync.waitUntilIdle()
+  for (let second = 0; second < 30; second++) {
+    await owner.services.sync.waitUntilIdle()
+    await clock.advance(1000)
+    await collaborator.services.sync.waitUntilIdle()
+  }
 
   const { clips } = await collaborator.services.library.loadProject(projectId)
   expect(Object.values(clips)).toMatchObject([{ id: clip.id, name: 'Bridge', durationMs: 1000 }])

@@ -9,6 +9,7 @@ import { deleteClips, replaceClipAudio, updateClip } from '#src/project/commands
 import { renameProject } from '#src/project/commands/projects.js'
 import { selectCanUndo } from '#src/store/history.js'
 import { selectIsClipDownloading } from '#src/store/sync.js'
+import { getRemoteKey } from '#src/sync/mediaKeys.js'
 import { getDeviceContent } from '#test/support/sync/sharedContent.js'
 import { createSharedProject } from '#test/support/sync/sharingDevices.js'
 import { createClipFields, createId } from '#test/support/sync/testOps.js'
@@ -195,6 +196,18 @@ describe('transfers and refusals', () => {
     finishDownload()
     await editor.settle()
     expect([isDownloading(), editor.getStatus().syncState]).toEqual([false, 'synced'])
+  })
+
+  test('a downloaded file that is not audio is reported and stays out of the project', async () => {
+    const { owner, editor, remoteId } = await createSharedProject()
+    const clip = await owner.addClip('Chorus')
+    const { files } = owner.services.platform
+    await files.writeText({ path: 'text.wav', text: 'not audio' })
+    await owner.device.hostModules.mediaStore.storeFile(`${remoteId}/${getRemoteKey(clip.filePath)}`, files.getAbsolutePath('text.wav'))
+    const filePaths = editor.device.listFiles()
+    await editor.sync()
+    expect(editor.getStatus().error).toEqual({ code: 'sync.mediaDamaged', details: { name: 'Chorus' } })
+    expect([editor.device.listFiles(), selectIsClipDownloading(editor.services.store.getState(), editor.projectId, clip.id)]).toEqual([filePaths, false])
   })
 
   test('a download never takes the space that recording needs', async () => {
