@@ -5,7 +5,7 @@ import { AppError } from '#src/errors.js'
 import { getChainClipIds } from '#src/project/chain.js'
 import { applyChanges } from '#src/project/projectState.js'
 import { markAudioAvailable, markAudioUnavailable, playbackSourceChanged, selectIsAudioUnavailable } from '#src/store/playback.js'
-import { selectSourceTimeline } from '#src/store/playbackTimelines.js'
+import { createPreviewTimeline, selectSourceTimeline } from '#src/store/playbackTimelines.js'
 import { selectProjectPreferences } from '#src/store/projectPreferences.js'
 import { selectProjectState } from '#src/store/projects.js'
 import { followPlaybackSource, publishPlaybackStatus, reportPlaybackFailures, showSkippedClips } from './playbackStore.js'
@@ -103,7 +103,7 @@ export function previewCommand ({ store, player, clock, generateId }, { projectI
   if (source?.projectId !== projectId) return
   const projectState = selectProjectState(state, projectId)
   const changes = command?.(projectState, { ...parameters, now: clock.now(), generateId, purchases: state.purchases.byProductId })
-  player.updateTimeline({ timeline: selectSourceTimeline(state, source, changes ? applyChanges(projectState, changes) : projectState) })
+  player.updateTimeline({ timeline: createPreviewTimeline({ state, source, projectState: changes ? applyChanges(projectState, changes) : projectState }) })
 }
 
 /** Flags the project's clips whose files are missing or truncated, from one directory listing. */

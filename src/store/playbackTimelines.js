@@ -1,5 +1,5 @@
-// Derives the timeline of a playback source from the store. The result is memoised, so the timeline that the
-// transport draws is the one that plays, and starting a long chain builds nothing.
+// Derives the timeline of a playback source from the store. A source is
+// { type: 'clip' | 'chain' | 'layers', projectId, clipId, groupId }; the main chain has no clipId.
 
 import { lruMemoize } from '@reduxjs/toolkit'
 
@@ -10,36 +10,45 @@ import { selectDownloadingClipIds } from './sync.js'
 
 const EMPTY_TIMELINE = { ...createTimeline({ regions: [] }), skippedClipIds: [] }
 
-// The playing source and the one that the transport offers are selected alternately.
-const memoize = (createValue) => lruMemoize(createValue, { maxSize: 2 })
-
-// A clip that is still downloading is skipped like a missing one, but only for as long as the download lasts.
-const getSkippedFilePaths = memoize((clips, unavailableFilePaths, downloadingClipIds) => {
-  const downloadingClips = Object.keys(downloadingClipIds).map((clipId) => clips[clipId]).filter(Boolean)
-  return { ...unavailableFilePaths, ...Object.fromEntries(downloadingClips.map(({ filePath }) => [filePath, true])) }
+const selectTimelineInputs = (state, { type, projectId, clipId = null, groupId = null }) => ({
+  type,
+  clipId,
+  groupId,
+  projectState: selectProjectState(state, projectId),
+  crossfadeMs: state.settings.crossfadeMs,
+  soloClipIds: state.playback.soloClipIds,
+  bypassedClipId: state.playback.bypassedClipId,
+  flaggedFilePaths: state.playback.unavailableFilePaths,
+  downloadingClipIds: selectDownloadingClipIds(state, projectId)
 })
 
-const getClipTimeline = memoize((clip, isBypassed, crossfadeMs, unavailableFilePaths) =>
-  createClipTimeline({ clip: isBypassed ? { ...clip, gainDb: 0, effects: null } : clip, crossfadeMs, unavailableFilePaths }))
-
-const getChainTimeline = memoize((projectState, containedClipId, crossfadeMs, unavailableFilePaths) =>
-  createChainTimeline({ projectState, containedClipId, crossfadeMs, unavailableFilePaths }))
-
-const getLayerTimeline = memoize((projectState, groupId, soloClipIds, crossfadeMs, unavailableFilePaths) =>
-  createLayerTimeline({ projectState, groupId, soloClipIds, crossfadeMs, unavailableFilePaths }))
-
-/**
- * source is { type: 'clip' | 'chain' | 'layers', projectId, clipId, groupId }. A chain's clipId is null for the
- * main chain. The timeline is empty when the source no longer exists. projectState overrides the stored state.
- */
-export function selectSourceTimeline (state, source, projectState = selectProjectState(state, source.projectId)) {
-  const { type, projectId, clipId = null, groupId } = source
-  if (!projectState || (clipId !== null && !projectState.clips[clipId])) return EMPTY_TIMELINE
-
-  const { crossfadeMs } = state.settings
-  const { unavailableFilePaths, soloClipIds, bypassedClipId } = state.playback
-  const skippedFilePaths = getSkippedFilePaths(projectState.clips, unavailableFilePaths, selectDownloadingClipIds(state, projectId))
-  if (type === 'clip') return getClipTimeline(projectState.clips[clipId], clipId === bypassedClipId, crossfadeMs, skippedFilePaths)
-  if (type === 'chain') return getChainTimeline(projectState, clipId, crossfadeMs, skippedFilePaths)
-  return projectState.layerGroups[groupId] ? getLayerTimeline(projectState, groupId, soloClipIds, crossfadeMs, skippedFilePaths) : EMPTY_TIMELINE
+// A clip that is still downloading is skipped like a missing one, but only for as long as the download lasts.
+function getUnavailableFilePaths ({ projectState, flaggedFilePaths, downloadingClipIds }) {
+  const downloadingClips = Object.keys(downloadingClipIds).map((clipId) => projectState.clips[clipId]).filter(Boolean)
+  return { ...flaggedFilePaths, ...Object.fromEntries(downloadingClips.map(({ filePath }) => [filePath, true])) }
 }
+
+// The timeline is empty when the source no longer exists.
+function createSourceTimeline (inputs) {
+  const { type, clipId, groupId, projectState, crossfadeMs, soloClipIds, bypassedClipId } = inputs
+  if (!projectState || (clipId && !projectState.clips[clipId]) || (groupId && !projectState.layerGroups[groupId])) return EMPTY_TIMELINE
+
+  const options = { crossfadeMs, unavailableFilePaths: getUnavailableFilePaths(inputs) }
+  if (type === 'chain') return createChainTimeline({ ...options, projectState, containedClipId: clipId })
+  if (type === 'layers') return createLayerTimeline({ ...options, projectState, groupId, soloClipIds })
+  const clip = projectState.clips[clipId]
+  return createClipTimeline({ ...options, clip: clipId === bypassedClipId ? { ...clip, gainDb: 0, effects: null } : clip })
+}
+
+// Two entries: the playing source and the one that the transport offers.
+const getSourceTimeline = lruMemoize(createSourceTimeline, {
+  maxSize: 2,
+  equalityCheck: (inputs, otherInputs) => Object.keys(inputs).every((key) => inputs[key] === otherInputs[key])
+})
+
+/** Memoised, so the timeline that the transport draws is the one that plays, and starting a long chain builds nothing. */
+export const selectSourceTimeline = (state, source) => getSourceTimeline(selectTimelineInputs(state, source))
+
+/** The source's timeline for a projectState that is not stored. It leaves the memoised timelines as they are. */
+export const createPreviewTimeline = ({ state, source, projectState }) =>
+  createSourceTimeline({ ...selectTimelineInputs(state, source), projectState })

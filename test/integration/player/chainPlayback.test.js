@@ -6,6 +6,7 @@ import {
 } from '#src/actions/playback.js'
 import { deleteClips, moveClips, updateClip } from '#src/project/commands/clips.js'
 import { selectIsAudioUnavailable } from '#src/store/playback.js'
+import { setDownloadingClipIds } from '#src/store/sync.js'
 import { advancePlayback, capturePlayback, getPlayedSamples } from '#test/support/playback.js'
 import {
   createConstant, createNoise, createProjectApp, getLargestDifference, getLargestStep, getLastAudibleFrame, getPeak,
@@ -259,6 +260,19 @@ describe.each([
 
     expect([app.getPlayback().status, app.getNotice().messageKey]).toEqual(['idle', 'player.skippedClips'])
   })
+})
+
+test('a clip that is downloading is skipped without being flagged, and joins the playing chain when it arrives', async () => {
+  const app = await createProjectApp({ clipOptions: LEVEL_CLIPS, isChained: true })
+  const setDownloads = (clipIds) => app.services.store.dispatch(setDownloadingClipIds({ projectId: app.projectId, clipIds }))
+  setDownloads([app.clipIds[1]])
+  await playChain(app.services, { projectId: app.projectId })
+  const { frameCount, unavailableFilePaths } = app.getPlayback()
+
+  setDownloads([])
+  const [left] = await capturePlayback(app, { durationMs: 1600 })
+
+  expect([frameCount, unavailableFilePaths, left[72000]]).toEqual([94560, {}, expect.closeTo(0.2, 3)])
 })
 
 test('checking a project flags only the clip whose file is missing', async () => {

@@ -68,6 +68,19 @@ describe('a layer group', () => {
     expect(getLargestStep(left)).toBeLessThan(0.001)
   })
 
+  test('keeps a previewed level while the status changes under a resting finger', async () => {
+    const app = await createProjectApp({ clipOptions: [LEVEL_CLIPS[2], { durationMs: 300, getSample: createConstant(0) }], isLayered: true })
+    await playGroup(app)
+
+    for (const gainDb of [-5, -10, -20]) {
+      const parameters = { layerGroupId: app.groupId, clipId: app.clipIds[0], fields: { gainDb } }
+      previewCommand(app.services, { projectId: app.projectId, command: updateLayer, parameters })
+    }
+    const [left] = await capturePlayback(app, { durationMs: 1000 })
+
+    expect(left[47000]).toBeCloseTo(0.04, 3)
+  })
+
   test('plays a new offset that is committed while playing', async () => {
     const app = await createProjectApp({ clipOptions: [{ getSample: createImpulse(30000) }, { getSample: createImpulse(30000) }], isLayered: true })
     await playGroup(app)
