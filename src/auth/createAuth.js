@@ -23,10 +23,11 @@ export function createAuth ({ backend, database, store, i18n }) {
     store.dispatch(setUser(user))
   }
 
-  // The record is kept, so the next launch tries the session again: secure storage may only have been locked.
   backend.onSessionExpiry(() => {
     store.dispatch(setUser(null))
     store.dispatch(showNotice({ messageKey: 'account.sessionExpired' }))
+    // If this write fails, the next launch detects the expiry again.
+    database.setRecords({ [USER_KEY]: null }).catch(() => {})
   })
 
   async function start () {

@@ -28,7 +28,7 @@ const MIN_BUTTON_WIDTH = 150
 function ActiveInvite ({ invite, projectName, onRevoke }) {
   const { t } = useTranslation()
   const runAction = useRunAction()
-  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale }
+  const buttonStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale }
   const expiryDate = useFormatters().formatDate(invite.expiresAt)
 
   return (
