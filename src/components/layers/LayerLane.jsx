@@ -2,7 +2,7 @@
 
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
@@ -17,6 +17,9 @@ import { BORDER_WIDTH, spacing } from '#src/styles/metrics.js'
 import { LayerClip } from './LayerClip.jsx'
 import { formatOffsetSeconds } from './layerScale.js'
 
+// With large text, the buttons wrap below the name instead of narrowing it to less than this.
+const MIN_TEXT_WIDTH = 128
+
 // Its own component, so that a drag renders only this line.
 function LayerDetail ({ layer, draggedOffset }) {
   const { t } = useTranslation()
@@ -27,6 +30,7 @@ function LayerDetail ({ layer, draggedOffset }) {
 export function LayerLane ({ layer, laneWidth, pointsPerFrame, soloClipIds, commands, onOpenMenu }) {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
+  const { fontScale } = useWindowDimensions()
   const { clip, clipId, isMuted } = layer
   const { name } = clip
   const audioStatus = useSelector((state) => selectAudioStatus(state, clip))
@@ -37,7 +41,7 @@ export function LayerLane ({ layer, laneWidth, pointsPerFrame, soloClipIds, comm
   return (
     <View style={[styles.lane, { borderBottomColor: colors.divider }]}>
       <View style={styles.header}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant='bodySmall' isBold numberOfLines={1}>{name}</Text>
           {isAvailable
             ? <LayerDetail layer={layer} draggedOffset={draggedOffset} />
@@ -65,8 +69,8 @@ export function LayerLane ({ layer, laneWidth, pointsPerFrame, soloClipIds, comm
 
 const styles = StyleSheet.create({
   lane: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.xs, borderBottomWidth: BORDER_WIDTH },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, gap: 2 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   menuButton: { marginRight: -spacing.sm }
 })

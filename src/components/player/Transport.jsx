@@ -61,7 +61,7 @@ export function Transport ({ projectId, groupId, hasBottomInset = false }) {
       {lyricsText
         ? (
           <ScrollView key={lyricsText} persistentScrollbar indicatorStyle='white' style={[styles.lyrics, { maxHeight: windowHeight * LYRICS_HEIGHT_RATIO }]}>
-            <Text>{lyricsText}</Text>
+            <Text maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>{lyricsText}</Text>
           </ScrollView>
           )
         : null}

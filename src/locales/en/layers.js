@@ -7,7 +7,7 @@ export default {
   startOf: 'Start of {{name}}',
   mute: 'Mute {{name}}',
   solo: 'Solo {{name}}',
-  nudge: 'Nudge in milliseconds',
+  nudge: 'Nudge (ms)',
   nudgeEarlier: '{{durationMs}} ms earlier',
   nudgeLater: '{{durationMs}} ms later',
   nudgeAtStartHint: 'Nudging earlier from here moves the other layers later.',
