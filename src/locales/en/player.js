@@ -1,5 +1,6 @@
 export default {
   playChain: 'Play chain',
+  playChainFromHere: 'Play chain from here',
   playLayerGroup: 'Play layer group',
   position: 'Playback position',
   positionValue: '{{position}} of {{duration}}',

@@ -1,5 +1,6 @@
 export default {
   playChain: 'チェーンを再生',
+  playChainFromHere: 'ここからチェーンを再生',
   playLayerGroup: 'レイヤーグループを再生',
   position: '再生位置',
   positionValue: '{{duration}}中 {{position}}',
