@@ -57,6 +57,28 @@ export const scenes = {
     await (await getControl(phone, 'textbox', 'editor.time')).fill('45')
     await pressButton(phone, 'editor.set')
   },
+  'editor-playing': async (phone) => {
+    await openEditor(phone)
+    await selectPhrase(phone)
+    await pressButton(phone, 'common.loop')
+    await pressButton(phone, 'common.play')
+    await phone.page.waitForFunction(() => globalThis.preview.services.player.getPositionFrame() > 120000)
+  },
+  'editor-saving': async (phone) => {
+    await openEditor(phone)
+    await selectPhrase(phone)
+    await pressButton(phone, 'editor.tools.split.name')
+    // Holds Save after its first part.
+    await phone.evaluate(({ services: { audioFiles } }) => {
+      const { createWriter } = audioFiles
+      audioFiles.createWriter = (options) => {
+        audioFiles.createWriter = () => new Promise(() => {})
+        return createWriter(options)
+      }
+    })
+    await pressButton(phone, 'common.save')
+    await phone.page.getByText(await phone.t('editor.savingMessage')).waitFor()
+  },
   'editor-discard': async (phone) => {
     await openEditor(phone)
     await pressButton(phone, 'editor.tools.fadeOut.name')
