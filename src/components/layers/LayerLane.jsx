@@ -24,7 +24,9 @@ const MIN_TEXT_WIDTH = 128
 function LayerDetail ({ layer, draggedOffset }) {
   const { t } = useTranslation()
   const offsetFrame = useMirroredValue(draggedOffset) ?? layer.offsetFrame
-  return <Text variant='caption'>{`${t('layers.startsAt', { seconds: formatOffsetSeconds(offsetFrame) })} · ${formatDecibels(layer.gainDb)}`}</Text>
+  // A no-break space keeps the unit with its number when the line wraps.
+  const level = formatDecibels(layer.gainDb).replace(' ', '\u00a0')
+  return <Text variant='caption'>{`${t('layers.startsAt', { seconds: formatOffsetSeconds(offsetFrame) })} · ${level}`}</Text>
 }
 
 export function LayerLane ({ layer, laneWidth, pointsPerFrame, soloClipIds, commands, onOpenMenu }) {
