@@ -25,7 +25,7 @@ import { getProjectName } from '#src/project/names.js'
 import { selectUserId } from '#src/store/account.js'
 import { selectProjectState } from '#src/store/projects.js'
 import { selectSyncStatus } from '#src/store/sync.js'
-import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
 const getAudioByteCount = (clips) => Object.values(clips).reduce((sum, clip) => sum + getWavByteCount(clip), 0)
 
@@ -47,21 +47,23 @@ function SharingDetails ({ header, projectId, projectName, clips, status }) {
     )
   }
   return (
-    <Page isScrollable header={header}>
-      {status && <View style={styles.status}><SyncStatusCard projectId={projectId} /></View>}
-      {isOwner && (
-        <InviteSection
-          projectId={projectId}
-          projectName={projectName}
-          isShared={status !== null}
-          isOffline={status?.waitingReason === 'offline'}
-          explanation={explanation}
-        />
-      )}
-      <MembersSection projectId={projectId} members={members} userId={userId} isOwner={isOwner} />
-      {!isOwner && <Text variant='meta'>{t('account.share.ownerInvites')}</Text>}
-      {!isOwner && <LeaveProjectButton projectId={projectId} projectName={projectName} />}
-      <Text variant='meta' style={styles.note}>{t('account.share.offlineNote')}</Text>
+    <Page isScrollable header={header} contentStyle={styles.content}>
+      <SyncStatusCard projectId={projectId} />
+      <View style={styles.sections}>
+        {isOwner && (
+          <InviteSection
+            projectId={projectId}
+            projectName={projectName}
+            isShared={status !== null}
+            isOffline={status?.waitingReason === 'offline'}
+            explanation={explanation}
+          />
+        )}
+        <MembersSection projectId={projectId} members={members} userId={userId} isOwner={isOwner} />
+        {!isOwner && <Text variant='meta'>{t('account.share.ownerInvites')}</Text>}
+        {!isOwner && <LeaveProjectButton projectId={projectId} projectName={projectName} />}
+        <Text variant='meta' style={styles.note}>{t('account.share.offlineNote')}</Text>
+      </View>
     </Page>
   )
 }
@@ -96,6 +98,7 @@ export function SharePage () {
 }
 
 const styles = StyleSheet.create({
-  status: { marginHorizontal: -PAGE_MARGIN, marginTop: -PAGE_MARGIN, marginBottom: spacing.xs },
+  content: { maxWidth: '100%', padding: 0, gap: 0 },
+  sections: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: PAGE_MARGIN, paddingTop: PAGE_MARGIN, gap: spacing.lg },
   note: { marginTop: 'auto' }
 })
