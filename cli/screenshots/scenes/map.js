@@ -28,7 +28,7 @@ async function openDemoMap (phone, prepareProject) {
 
 async function openNodeMenu (phone, { clipIndex = 1, prepareProject } = {}) {
   const demo = await openDemoMap(phone, prepareProject)
-  await demo.nodes[clipIndex].locator('..').getByRole('button').last().tap()
+  await demo.nodes[clipIndex].locator('..').getByRole('button').last().dispatchEvent('click')
   return demo
 }
 

@@ -34,7 +34,6 @@ export function LyricsField ({ value, error, ...inputProps }) {
         {...inputProps}
       />
       <FieldError message={error} />
-      {!error && <Text variant='meta' maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>{t('map.lyrics.hint')}</Text>}
     </View>
   )
 }

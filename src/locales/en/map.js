@@ -107,8 +107,7 @@ export default {
   lyrics: {
     title: 'Lyrics',
     label: 'Lyrics and chords',
-    placeholder: 'Am        F\nWrite the words here',
-    hint: 'Shown while this clip plays and while you record a layer.',
+    placeholder: 'Am        F\nWrite the words here\n\nThey are shown while this clip plays and while you record a layer.',
     tooLong_one: '{{count}} character too long to save.',
     tooLong_other: '{{count}} characters too long to save.',
     clipDeleted: 'This clip was deleted, so its lyrics can’t be saved. Copy any text that you want to keep.',

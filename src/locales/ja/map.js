@@ -104,8 +104,7 @@ export default {
   lyrics: {
     title: '歌詞',
     label: '歌詞とコード',
-    placeholder: 'Am        F\nここに歌詞を入力',
-    hint: 'このクリップの再生中と重ね録り中に表示されます。',
+    placeholder: 'Am        F\nここに歌詞を入力\n\nこのクリップの再生中と重ね録り中に表示されます。',
     tooLong_other: '{{count}}文字超えているため保存できません。',
     clipDeleted: 'このクリップは削除されたため、歌詞を保存できません。残したいテキストはコピーしてください。',
     leaveTitle: '変更を保存しますか？',

@@ -1,5 +1,5 @@
 import {
-  fitViewport, getDetailLevel, getEdgeScrollVelocity, getMinScale, getRenderWindow, revealInViewport, toMapPoint, zoomViewport
+  fitViewport, getDefaultViewport, getDetailLevel, getEdgeScrollVelocity, getMinScale, getRenderWindow, revealInViewport, toMapPoint, zoomViewport
 } from '#src/components/map/geometry/viewport.js'
 
 const size = { width: 400, height: 600 }
@@ -33,6 +33,10 @@ describe('fitViewport', () => {
   test('lowers the zoom limit until a large map fits', () => {
     expect(getMinScale({ rectangle: { left: 0, top: 0, right: 36400, bottom: 80 }, size })).toBe(0.01)
   })
+})
+
+test('a tall, narrow map first opens at its top in full detail', () => {
+  expect(getDefaultViewport({ rectangle: { left: 0, top: 100, right: 364, bottom: 5000 }, size })).toEqual({ x: 16, y: -68, scale: 1 })
 })
 
 describe('revealInViewport', () => {

@@ -13,7 +13,7 @@ import { selectProjectState } from '#src/store/projects.js'
 import { movementTiming } from '#src/styles/motion.js'
 import { getNodeRectangle } from '../geometry/rectangles.js'
 import { createScene } from '../geometry/scene.js'
-import { fitViewport, getMinScale, getRenderWindow, revealInViewport, zoomViewport } from '../geometry/viewport.js'
+import { fitViewport, getDefaultViewport, getMinScale, getRenderWindow, revealInViewport, zoomViewport } from '../geometry/viewport.js'
 
 export function readViewport ({ x, y, scale }) {
   'worklet'
@@ -28,7 +28,7 @@ export function writeViewport (values, { x, y, scale }) {
 }
 
 function getInitialViewport ({ state, projectId, focusClipId, bounds, size }) {
-  const viewport = selectProjectPreferences(state, projectId).viewport ?? fitViewport({ rectangle: bounds, size })
+  const viewport = selectProjectPreferences(state, projectId).viewport ?? getDefaultViewport({ rectangle: bounds, size })
   const focusedClip = selectProjectState(state, projectId).clips[focusClipId]
   return focusedClip ? revealInViewport({ viewport, rectangle: getNodeRectangle(focusedClip), size }) : viewport
 }

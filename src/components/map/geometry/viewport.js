@@ -48,6 +48,14 @@ export function fitViewport ({ rectangle, size }) {
   return centerViewport({ rectangle, size, scale })
 }
 
+/** The first view of a map: all of it, or its top if only its height prevents full detail. */
+export function getDefaultViewport ({ rectangle, size }) {
+  const viewport = fitViewport({ rectangle, size })
+  if (viewport.scale >= MIN_FULL_DETAIL_SCALE) return viewport
+  const { x, scale } = fitViewport({ rectangle: { ...rectangle, bottom: rectangle.top + 1 }, size })
+  return scale >= MIN_FULL_DETAIL_SCALE ? { x, y: PADDING.top - rectangle.top * scale, scale } : viewport
+}
+
 /** The lower limit for zooming out: always small enough for the whole map. */
 export function getMinScale ({ rectangle, size }) {
   return Math.min(DEFAULT_MIN_SCALE, fitViewport({ rectangle, size }).scale)

@@ -17,10 +17,15 @@ import { ToolButton } from '#src/components/common/ToolButton.jsx'
 import { paths } from '#src/paths.js'
 import { spacing } from '#src/styles/metrics.js'
 import { selectCanPaste } from '../clipStatus.js'
+import { useToolRowWidth } from '../useToolRowWidth.js'
+
+const MIN_TOOL_WIDTH = 64
+const MAX_COLUMN_COUNT = 5
 
 export function NodeMenuTools ({ clip, isLayered, hasAudio, commands, menu, onSelect }) {
   const { t } = useTranslation()
   const canPaste = useSelector(selectCanPaste)
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(useToolRowWidth() / MIN_TOOL_WIDTH))
   const { id: clipId, projectId } = clip
   const handleDuplicate = isLayered ? menu.openSheet('duplicate') : menu.run(() => commands.duplicateClip({ clipId }))
 
@@ -39,12 +44,11 @@ export function NodeMenuTools ({ clip, isLayered, hasAudio, commands, menu, onSe
 
   return (
     <View style={styles.grid}>
-      {tools.map((tool) => <ToolButton key={tool.label} {...tool} style={styles.tool} />)}
+      {tools.map((tool) => <ToolButton key={tool.label} {...tool} style={{ width: `${Math.floor(100 / columnCount)}%` }} />)}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.xs, marginHorizontal: -spacing.sm },
-  tool: { width: '20%' }
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.xs, marginHorizontal: -spacing.sm }
 })
