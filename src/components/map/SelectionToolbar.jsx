@@ -25,9 +25,9 @@ export function SelectionToolbar ({ clipIds, commands, onMoveToProject, onDone }
       <Divider />
       <View role='toolbar' style={styles.toolbar}>
         <ToolButton icon={Spline} label={t('map.selection.chain')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.chainClipsInOrder(clipIds))} style={styles.tool} />
-        <ToolButton icon={Layers} label={t('map.selection.layer')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.layerClips({ targetClipId, clipIds: otherClipIds }))} style={styles.tool} />
+        <ToolButton icon={Layers} label={t('map.selection.layer')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.layerClips({ targetClipId, clipIds: otherClipIds }))} style={styles.shortTool} />
         <ToolButton icon={FolderInput} label={t('map.menu.moveToProject')} isDisabled={isEmpty} onPress={onMoveToProject} style={styles.tool} />
-        <ToolButton icon={Trash2} label={t('common.delete')} isDisabled={isEmpty} onPress={() => endOnSuccess(commands.deleteClips(clipIds))} style={styles.tool} />
+        <ToolButton icon={Trash2} label={t('common.delete')} isDisabled={isEmpty} onPress={() => endOnSuccess(commands.deleteClips(clipIds))} style={styles.shortTool} />
       </View>
     </>
   )
@@ -35,5 +35,6 @@ export function SelectionToolbar ({ clipIds, commands, onMoveToProject, onDone }
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, padding: spacing.sm },
-  tool: { flexGrow: 1, flexShrink: 1 }
+  tool: { flexGrow: 1, flexShrink: 1 },
+  shortTool: { flexGrow: 1 }
 })

@@ -60,6 +60,17 @@ test('dragging from a handle to another node chains them', async () => {
   expect([edge.fromClipId, edge.toClipId]).toEqual(map.clipIds)
 })
 
+test('tapping the middle of an edge removes it', async () => {
+  const phone = await openTestPhone()
+  const map = await openMap(phone)
+  await phone.evaluate(({ seed, services }, chain) => seed.seedChain(services, chain), { projectId: map.projectId, clipIds: map.clipIds })
+  await phone.page.getByLabel('A, 0:05, chain start, then B').waitFor()
+  const [source, target] = await Promise.all(map.nodes.map(getCenter))
+  await phone.tap({ x: (source.x + target.x) / 2, y: (source.y + target.y) / 2 })
+  await phone.page.getByText('“B” no longer follows “A”.').waitFor()
+  expect((await map.getProjectState()).edges).toEqual({})
+})
+
 test('holding a node at the edge of the canvas scrolls the map', async () => {
   const phone = await openTestPhone()
   const map = await openMap(phone)

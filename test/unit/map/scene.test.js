@@ -45,6 +45,10 @@ describe('findEdgeAtPoint', () => {
     expect(findEdgeAtPoint({ scene, point: { x: 4321, y: 53 }, maxDistance: 16 }).id).toBe('cd')
   })
 
+  test('finds nothing on a handle', () => {
+    expect(findEdgeAtPoint({ scene: buildScene({ positions: { a: [0, 0], b: [196, 0] }, edgeIds: ['ab'] }), point: { x: 144, y: 40 }, maxDistance: 16 })).toBeNull()
+  })
+
   test('finds nothing beyond the distance', () => {
     expect(findEdgeAtPoint({ scene, point: { x: 4321, y: 77 }, maxDistance: 16 })).toBeNull()
   })

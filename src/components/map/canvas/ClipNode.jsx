@@ -59,7 +59,7 @@ export const ClipNode = memo(function ClipNode ({
       />
       {!isCompact && !isSelecting && (
         <>
-          <View testID={`handle-${clip.id}`} collapsable={false} style={styles.chainTarget} />
+          <View testID={`handle-${clip.id}`} style={styles.chainTarget} />
           <Touchable label={t('common.menuFor', { name: clip.name })} isDisabled={isDragTarget} onPress={handleOpenMenu} style={styles.menuButton}>
             <Icon icon={Ellipsis} size={15} color='onSurfaceVariant' />
           </Touchable>
@@ -71,14 +71,16 @@ export const ClipNode = memo(function ClipNode ({
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-  chainTarget: { position: 'absolute', ...HANDLE_TARGET },
+  chainTarget: { position: 'absolute', ...HANDLE_TARGET, pointerEvents: 'none' },
   menuButton: {
     position: 'absolute',
-    right: -4,
-    bottom: -8,
+    right: 0,
+    bottom: 0,
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center'
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingRight: 10,
+    paddingBottom: 7
   }
 })

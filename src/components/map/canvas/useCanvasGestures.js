@@ -5,7 +5,7 @@ import { useMemo } from 'react'
 import { usePanGesture, usePinchGesture, useSimultaneousGestures, useTapGesture } from 'react-native-gesture-handler'
 import { cancelAnimation, useSharedValue, withDecay } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { findDragTarget } from '../geometry/dragTargets.js'
+import { findDragTarget, isPointCovered } from '../geometry/dragTargets.js'
 import { toMapPoint, zoomViewport } from '../geometry/viewport.js'
 import { cancelDrag, finishDrag, startDrag, updateDrag } from './dragState.js'
 import { readViewport, writeViewport } from './useViewport.js'
@@ -97,11 +97,15 @@ export function useCanvasGestures ({ viewportValues, drag, onViewportSettle, onG
   const tapConfig = useMemo(() => ({
     testID: 'map-tap',
     maxDistance: PAN_ACTIVATION_DISTANCE,
+    // On Android a touch passes through a view without a background, so a tap on a node arrives here too.
+    cancelsJSResponder: false,
     onActivate ({ x, y }) {
       'worklet'
-      if (!touchDown.get().hasStoppedInertia) scheduleOnRN(onGroundTap, { point: { x, y }, viewport: readViewport(viewportValues) })
+      const viewport = readViewport(viewportValues)
+      const isCovered = isPointCovered({ targets: drag.targets.get(), point: toMapPoint(viewport, { x, y }) })
+      if (!isCovered && !touchDown.get().hasStoppedInertia) scheduleOnRN(onGroundTap, { point: { x, y }, viewport })
     }
-  }), [viewportValues, touchDown, onGroundTap])
+  }), [viewportValues, drag, touchDown, onGroundTap])
 
   const canvasGesture = useSimultaneousGestures(usePanGesture(panConfig), usePinchGesture(pinchConfig))
   const groundGesture = useTapGesture(tapConfig)

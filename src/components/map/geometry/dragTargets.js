@@ -15,6 +15,7 @@ export const HANDLE_TARGET = {
 
 /** How far a frame's label row extends above the frame's top border. */
 export const FRAME_LABEL_OFFSET = 28
+const FRAME_LABEL_WIDTH = 172
 
 function createHandleTarget ({ clip }) {
   const left = clip.x + HANDLE_TARGET.left
@@ -24,7 +25,7 @@ function createHandleTarget ({ clip }) {
 
 function createFrameTarget ({ layerGroup, bounds }) {
   const top = bounds.top - FRAME_LABEL_OFFSET
-  return { type: 'frame', id: layerGroup.id, left: bounds.left, top, right: bounds.left + NODE_WIDTH, bottom: top + TOUCH_TARGET_SIZE }
+  return { type: 'frame', id: layerGroup.id, left: bounds.left, top, right: bounds.left + FRAME_LABEL_WIDTH, bottom: top + TOUCH_TARGET_SIZE }
 }
 
 /** Targets are in drawing order: a later one covers an earlier one. */
@@ -45,4 +46,10 @@ export function findDragTarget ({ targets, point, type }) {
     if ((!type || target.type === type) && containsPoint(target, point)) return target
   }
   return null
+}
+
+/** Whether a node or a frame's label takes a tap at `point`. A handle takes only drags. */
+export function isPointCovered ({ targets, point }) {
+  'worklet'
+  return targets.some((target) => target.type !== 'handle' && containsPoint(target, point))
 }

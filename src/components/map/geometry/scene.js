@@ -2,7 +2,7 @@
 // queries that cull it and find what lies under a point.
 
 import { getChainStartId } from '#src/project/chain.js'
-import { ARROW_LENGTH, createEdgeCurve, getCurveBounds, getDistanceToCurve } from './edgeCurves.js'
+import { ARROW_LENGTH, createEdgeCurve, getCurveBounds, getDistanceToCurve, HANDLE_SIZE } from './edgeCurves.js'
 import { containsPoint, expandRectangle, getNodeRectangle, intersectsRectangle, mergeRectangles } from './rectangles.js'
 
 export const START_TAG_HEIGHT = 16
@@ -59,12 +59,13 @@ export function filterByAttachment ({ scene, clipIdSet, isAttached }) {
   }
 }
 
-/** Returns the nearest edge within `maxDistance` of `point`, or null. */
+/** Returns the nearest edge within `maxDistance` of `point`, or null. A point on an edge's handle does not count. */
 export function findEdgeAtPoint ({ scene, point, maxDistance }) {
   let nearestEdge = null
   let nearestDistance = maxDistance
   for (const { edge, curve, bounds } of scene.edges) {
     if (!containsPoint(expandRectangle(bounds, maxDistance), point)) continue
+    if (Math.hypot(point.x - curve[0].x, point.y - curve[0].y) < HANDLE_SIZE) continue
     const distance = getDistanceToCurve(curve, point)
     if (distance > nearestDistance) continue
     nearestEdge = edge
