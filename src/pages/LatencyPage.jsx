@@ -1,12 +1,13 @@
 // The round-trip latency of each output, measured or typed. It aligns a recorded layer with its backing.
 
+import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { setLatency } from '#src/actions/latency.js'
+import { Divider } from '#src/components/common/Divider.jsx'
 import { FramedSection } from '#src/components/common/FramedSection.jsx'
-import { ListRow } from '#src/components/common/ListRow.jsx'
 import { Page } from '#src/components/common/Page.jsx'
 import { PageHeader } from '#src/components/common/PageHeader.jsx'
 import { Stepper } from '#src/components/common/Stepper.jsx'
@@ -31,14 +32,15 @@ export function LatencyPage () {
   function renderRow (outputType, index) {
     const name = t(`recorder.latency.outputs.${outputType}`)
     const latencyMs = latencyMsByOutputType[outputType]
-    const notes = [outputType === currentOutputType && t('recorder.latency.inUse'), latencyMs === undefined && t('recorder.latency.notSet')]
+    const notes = [outputType === currentOutputType && t('recorder.latency.inUse'), latencyMs === undefined && t('recorder.latency.notSet')].filter(Boolean)
     return (
-      <ListRow
-        key={outputType}
-        label={name}
-        description={notes.filter(Boolean).join(' · ')}
-        hasDivider={index < OUTPUT_TYPES.length - 1}
-        trailing={
+      <Fragment key={outputType}>
+        {index > 0 && <Divider />}
+        <View style={styles.row}>
+          <View style={styles.texts}>
+            <Text>{name}</Text>
+            {notes.map((note) => <Text key={note} variant='meta'>{note}</Text>)}
+          </View>
           <Stepper
             label={t('recorder.latency.valueLabel', { name })}
             unit={t('recorder.latency.unit')}
@@ -48,8 +50,8 @@ export function LatencyPage () {
             onChange={(value) => runAction(setLatency, { outputType, latencyMs: value })}
             style={styles.stepper}
           />
-        }
-      />
+        </View>
+      </Fragment>
     )
   }
 
@@ -65,5 +67,8 @@ export function LatencyPage () {
 
 const styles = StyleSheet.create({
   rows: { paddingVertical: spacing.sm },
-  stepper: { marginRight: -spacing.md, marginVertical: spacing.sm }
+  // With large text, the stepper wraps below the name.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.sm },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+  stepper: { marginLeft: 'auto', marginRight: -spacing.md }
 })

@@ -57,9 +57,10 @@ export const scenes = {
   'recorder-count-in': async (phone) => {
     await openRecorder(phone, { state: { earphones: 'wired' } })
     await phone.dispatch({ type: 'settings/settingsChanged', payload: { ...await phone.evaluate(({ services }) => services.store.getState().settings), countInBarCount: 2 } })
+    await phone.evaluate(({ services }) => services.recorder.getSession().setMetronome({ bpm: 48 }))
     await pressButton(phone, 'recorder.metronome.title')
     await pressButton(phone, 'common.record')
-    await waitForText(phone, 'recorder.countInBeats', { count: 7 })
+    await waitForText(phone, 'recorder.countInBeats', { count: 8 })
   },
   'recorder-metronome-options': async (phone) => {
     await openRecorder(phone)
@@ -120,6 +121,13 @@ export const scenes = {
     await waitForText(phone, 'recorder.cannotRecord')
   },
   'latency-not-set': (phone) => phone.navigate(paths.latency()),
+  'latency-set-by-hand': async (phone) => {
+    await phone.navigate(paths.latency())
+    const name = await phone.t('recorder.latency.valueLabel', { name: await phone.t('recorder.latency.outputs.speaker') })
+    const field = phone.page.getByRole('textbox', { name, exact: true })
+    await field.fill('86')
+    await field.press('Enter')
+  },
   'latency-testing': async (phone) => {
     await startLatencyTest(phone)
     await waitForText(phone, 'recorder.latency.listening')

@@ -3,13 +3,14 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { setMetronome } from '#src/actions/recording.js'
 import { updateSettings } from '#src/actions/settings.js'
 import { BottomSheet } from '#src/components/common/BottomSheet.jsx'
 import { Button } from '#src/components/common/Button.jsx'
+import { IconButton } from '#src/components/common/IconButton.jsx'
 import { ListRow } from '#src/components/common/ListRow.jsx'
 import { SegmentedControl } from '#src/components/common/SegmentedControl.jsx'
 import { Stepper } from '#src/components/common/Stepper.jsx'
@@ -19,24 +20,25 @@ import { spacing } from '#src/styles/metrics.js'
 
 const COUNT_IN_BAR_COUNTS = [0, 1, 2]
 const OUTPUTS = ['earphones', 'speaker']
+// The width that the summary and the button beside it need, at the default font scale.
+const LABELLED_ROW_WIDTH = 300
 
 export function MetronomeOptions ({ metronome, style }) {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
   const runAction = useRunAction()
   const { countInBarCount, metronomeOutput } = useSelector((state) => state.settings)
   const [isVisible, setIsVisible] = useState(false)
   const meter = t('recorder.metronome.beatCount', { count: metronome.beatsPerBar })
+  const summary = countInBarCount > 0 ? t('recorder.metronome.withCountIn', { meter }) : meter
+  const label = t('recorder.metronome.options')
+  const showSheet = () => setIsVisible(true)
 
   return (
     <>
-      <Button
-        variant='text'
-        icon={SlidersHorizontal}
-        label={countInBarCount > 0 ? t('recorder.metronome.withCountIn', { meter }) : meter}
-        accessibilityLabel={t('recorder.metronome.options')}
-        onPress={() => setIsVisible(true)}
-        style={style}
-      />
+      {width >= LABELLED_ROW_WIDTH * fontScale
+        ? <Button variant='text' icon={SlidersHorizontal} label={summary} accessibilityLabel={label} onPress={showSheet} style={style} />
+        : <IconButton icon={SlidersHorizontal} label={label} onPress={showSheet} />}
       <BottomSheet isVisible={isVisible} onDismiss={() => setIsVisible(false)} title={t('recorder.metronome.title')}>
         <View style={styles.options}>
           <ListRow

@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { pausePlayback } from '#src/actions/playback.js'
@@ -28,6 +28,9 @@ import { TakeOverview } from './TakeOverview.jsx'
 import { TakeStatus } from './TakeStatus.jsx'
 import { TakeTimer } from './TakeTimer.jsx'
 
+// Four lines. The lyrics also take a share of any free height.
+const LYRICS_HEIGHT = 84
+
 // The lyrics of the clip that is being recorded again or played along to, or else of a layer in its group.
 function selectLyrics (state, { projectId, layerClipId, replaceClipId }) {
   const projectState = selectProjectState(state, projectId)
@@ -45,6 +48,7 @@ function CountInNumber () {
 
 function LiveInput ({ take, lyrics }) {
   const input = useTakeInput()
+  const { fontScale } = useWindowDimensions()
   const isLive = take.status === 'recording' || take.status === 'countingIn'
 
   return (
@@ -53,7 +57,9 @@ function LiveInput ({ take, lyrics }) {
       <LiveWaveform input={input} tempo={take.tempo} markerFrames={take.markerFrames}>
         {take.status === 'countingIn' && <CountInNumber />}
       </LiveWaveform>
-      {lyrics !== '' && <ScrollView nestedScrollEnabled style={styles.lyrics}><Text variant='bodyLarge'>{lyrics}</Text></ScrollView>}
+      {lyrics !== '' && (
+        <ScrollView nestedScrollEnabled style={[styles.lyrics, { height: LYRICS_HEIGHT * fontScale }]}><Text variant='bodyLarge'>{lyrics}</Text></ScrollView>
+      )}
       <LevelMeter {...(isLive ? input : {})} style={styles.meter} />
     </>
   )
@@ -101,7 +107,7 @@ function PausedTake ({ take }) {
         value={positionFrame ?? 0}
         minimum={0}
         maximum={frameCount}
-        formatValue={(frame) => `${formatPosition(frame)} / ${formatPosition(frameCount)}`}
+        formatValue={formatPosition}
         onCommit={seek}
         style={styles.position}
       />
@@ -140,7 +146,7 @@ export function TakeDisplay ({ take }) {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
-  lyrics: { flexGrow: 3, height: 84, marginHorizontal: PAGE_MARGIN, marginTop: spacing.sm },
+  lyrics: { flexGrow: 3, marginHorizontal: PAGE_MARGIN, marginTop: spacing.sm },
   meter: { marginHorizontal: PAGE_MARGIN, marginVertical: spacing.md },
   position: { marginHorizontal: PAGE_MARGIN, marginTop: spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: PAGE_MARGIN, paddingBottom: spacing.md },

@@ -18,8 +18,8 @@ export default {
   clipping: 'Too loud',
   elapsedTime: 'Elapsed time {{time}}',
   barAndBeat: 'Bar {{barNumber}} · {{beatNumber}}',
-  countInBeats_one: '{{count}} beat to go',
-  countInBeats_other: '{{count}} beats to go',
+  countInBeats_one: '{{count}} to go',
+  countInBeats_other: '{{count}} to go',
   statuses: {
     ready: 'Ready',
     starting: 'Starting',
@@ -50,7 +50,7 @@ export default {
   warnings: {
     clickMuted: 'No earphones, so the click is muted.',
     layerWithoutEarphones: 'Use earphones, or the microphone records the backing too.',
-    uncalibrated: 'Layers land late until the latency of these earphones is measured.',
+    uncalibrated: 'Measure latency to keep layers in time.',
     silence: 'Nothing is coming in. Check that the microphone isn’t muted or in use by another app.',
     nearLimit: 'A take stops at 4 hours. Less than 5 minutes are left.'
   },

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { seedClip, seedProject } from '#dev/seed.js'
 import { pauseTake, quickRecord } from '#src/actions/recording.js'
 import { paths } from '#src/paths.js'
+import { sessionUpdated } from '#src/store/editor.js'
 import { createTestDevice } from '#test/support/createTestDevice.js'
 import { feedCounter, getAudioControls, getTake, launchRecorder, listAllClips } from '#test/support/recording.js'
 import { renderApp } from '#test/support/renderApp.jsx'
@@ -132,6 +133,23 @@ test('Trim opens the Editor on the take, and Cancel returns to it paused', async
 
   await screen.findByText('Paused')
   expect(screen.getByRole('timer')).toHaveTextContent('00:01.00')
+})
+
+test('a take that is trimmed in the Editor returns unsaved, and Save keeps only the selection', async () => {
+  const app = await startRecording()
+  await feedTone(app, { durationSeconds: 3 })
+  await press('Trim')
+  await screen.findByTestId('editor-waveform')
+  await act(async () => app.services.store.dispatch(sessionUpdated({ selection: { startFrame: 48000, endFrame: 96000 } })))
+  await press(/^Trim( to selection)?$/)
+
+  await press('Save')
+  await screen.findByText('Paused')
+  expect(await listAllClips(app)).toEqual([])
+  await press('Save')
+
+  await screen.findByRole('button', { name: 'Menu for Take 1' })
+  expect(await listAllClips(app)).toMatchObject([{ frameCount: 48000 }])
 })
 
 test('riffatlas://record opens the Recorder already recording', async () => {
