@@ -1,15 +1,16 @@
 // Reads the audio track of an M4A, MP4 or QuickTime file with mediabunny.
 
-import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny'
+import { CustomSource, Input, MP4, QTFF } from 'mediabunny'
 
 import { AppError } from '#src/errors.js'
 import { readTag } from './byteSource.js'
-import { createDamagedError, createEmptyError, createUnsupportedError } from './importErrors.js'
+import { createDamagedError, createUnsupportedError } from './importErrors.js'
 
 const FIRST_BOX_TYPES = ['ftyp', 'moov', 'mdat', 'wide', 'free', 'skip']
 // Still images share the container.
 const IMAGE_BRANDS = ['heic', 'heix', 'mif1', 'msf1', 'avif']
 const CACHE_BYTE_COUNT = 1024 * 1024
+const MAX_MISSING_SECONDS = 0.25
 
 export const isMp4File = (bytes) => FIRST_BOX_TYPES.includes(readTag(bytes, 4)) && !IMAGE_BRANDS.includes(readTag(bytes, 8))
 
@@ -22,13 +23,16 @@ async function describeAudioTrack (input) {
   const codecId = await track.getInternalCodecId()
   if (await track.getCodec() === null && codecId !== 'alac') throw createUnsupportedError(`Sample entry type ${codecId} is not supported`)
 
-  const packetSink = new EncodedPacketSink(track)
-  if (await packetSink.getFirstPacket({ metadataOnly: true }) === null) throw createEmptyError('The audio track has no packet')
-  if (await packetSink.getPacket(Infinity) === null) throw createDamagedError('The last audio packet is beyond the end of the file')
+  // The computed end counts only the packets that are inside the file. A fragmented file declares no end.
+  const endSeconds = await track.computeDuration()
+  const declaredEndSeconds = await track.getDurationFromMetadata() ?? endSeconds
+  if (declaredEndSeconds - endSeconds > MAX_MISSING_SECONDS) {
+    throw createDamagedError(`The audio track declares ${declaredEndSeconds} s and has ${endSeconds} s`)
+  }
 
   // An edit list makes the first timestamp negative when it trims the start, and positive when it delays it.
   const startSeconds = Math.max(0, await track.getFirstTimestamp())
-  return { format: 'mp4', channels: await track.getNumberOfChannels(), durationMs: (await track.computeDuration() - startSeconds) * 1000 }
+  return { format: 'mp4', channels: await track.getNumberOfChannels(), durationMs: (endSeconds - startSeconds) * 1000 }
 }
 
 export async function probeMp4 (source) {

@@ -8,7 +8,9 @@ import { waitUntil } from '#test/support/waitUntil.js'
 import { createToneWave } from '#test/support/waveFixtures.js'
 import { grantExportAddOn, writeFixture } from './support.js'
 
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }))
+async function pressControl (role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }))
+}
 
 async function openMap (state) {
   const app = await createProjectApp({ clipOptions: [{ durationMs: 4000 }, { durationMs: 3000 }], isChained: true, state })

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { makeNamesUnique, prependOrder, toSafeName } from '#src/export/fileNames.js'
 import { getClipName } from '#src/import/clipName.js'
