@@ -21,7 +21,7 @@ export const getPlanByteCount = ({ entries }, format) => entries.reduce((total, 
 const getFileName = (name, t) => toSafeName(name, t('transfer.fileNames.untitled'))
 const getProjectFileName = ({ projectState, t }) => getFileName(getProjectName(projectState.project, t), t)
 
-const listAudibleClipIds = ({ tracks }) => Object.keys(tracks).filter((clipId) => tracks[clipId].gain > 0)
+export const listAudibleClipIds = ({ tracks }) => Object.keys(tracks).filter((clipId) => tracks[clipId].gain > 0)
 
 // The recording itself, without gain and effects.
 const createOriginalTimeline = (clip) => createClipTimeline({ clip: { ...clip, gainDb: 0, effects: null } })

@@ -10,7 +10,7 @@ import { AUDIO_FORMATS, getAudioByteCount } from './formats.js'
 const MAX_AAC_PEAK_AMPLITUDE = dbToGain(-1)
 
 async function renderWav (services, { timeline, gain, toPath, onProgress, signal }) {
-  const rendering = await renderTimeline(services, { timeline, gain, onProgress, signal })
+  const rendering = await renderTimeline(services, { timeline, gain, hasPeaks: false, onProgress, signal })
   try {
     await services.platform.files.move({ fromPath: rendering.audio.filePath, toPath })
   } finally {

@@ -1,7 +1,7 @@
 // The second line of a row in the Export sheet: what the file will contain, and its length or size.
 
 import { getRenderedFrameCount } from '#src/audio/timeline.js'
-import { getPlanByteCount } from '#src/export/exportPlans.js'
+import { getPlanByteCount, listAudibleClipIds } from '#src/export/exportPlans.js'
 import { formatDuration } from '#src/formatting/durations.js'
 import { formatByteCount } from '#src/formatting/quantities.js'
 
@@ -12,8 +12,10 @@ function listDescriptionParts ({ option: { scope, plan, parameters }, projectSta
   if (scope === 'clip') return [projectState.clips[parameters.clipId].name, formatLength(firstEntry)]
   if (scope === 'zip') return [t('common.clipCount', { count: plan.entries.length }), formatByteCount(getPlanByteCount(plan, format))]
   if (scope === 'project') return firstEntry.role === 'mix' ? [t('transfer.export.projectContents'), formatLength(firstEntry)] : [t('transfer.export.projectContentsWithoutChain')]
-  const audibleTracks = Object.values(firstEntry.timeline.tracks).filter(({ gain }) => gain > 0)
-  return [t('common.clipCount', { count: audibleTracks.length }), formatLength(firstEntry)]
+  const { timeline } = firstEntry
+  // As in the transport, a chain's count leaves out the layers that play with it.
+  const count = scope === 'chain' ? timeline.segments.at(-1).chainIndex + 1 : listAudibleClipIds(timeline).length
+  return [t('common.clipCount', { count }), formatLength(firstEntry)]
 }
 
 export function describeExportOption (context) {

@@ -40,7 +40,7 @@ test('a locked row opens the Store', async () => {
 
   await pressControl('radio', /^Chain as one file.*locked/)
 
-  expect(await screen.findByRole('heading', { name: 'Store' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen()
 })
 
 test('with the add-on, the chain shows its length and can be exported', async () => {
