@@ -74,7 +74,7 @@ export const scenes = {
   'map-dragging': async (phone) => {
     const { nodes } = await openDemoMap(phone)
     const { x, y } = await nodes[3].boundingBox()
-    await phone.drag(nodes[3], { x: x + 20, y: y + 5 }, { isReleased: false })
+    await phone.drag(nodes[3], { x: x + 85, y: y + 15 }, { isReleased: false })
   },
   'map-chaining': async (phone) => {
     const { clipIds, nodes } = await openDemoMap(phone)

@@ -4,7 +4,7 @@
 import { useMemo } from 'react'
 import { useNavigate } from 'react-router-native'
 import { copyClip, duplicateClip, moveClipsToProject, pasteClip } from '#src/actions/clips.js'
-import { playLayerGroup, toggleClip } from '#src/actions/playback.js'
+import { playChain, playLayerGroup, toggleClip } from '#src/actions/playback.js'
 import { useCommit } from '#src/hooks/useCommit.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
 import { useServices } from '#src/hooks/useServices.js'
@@ -104,6 +104,7 @@ export function useMapCommands ({ projectId, runWithProgress, focusClip, zoomToF
       ...createArrangeCommands({ projectId, services, commit, commitWithUndoNotice, focusClip, zoomToFit }),
       ...createCopyCommands({ projectId, runAction, runWithProgress, showNotice, focusClip }),
       toggleClip: (clipId) => runAction(toggleClip, { projectId, clipId }),
+      playChainFrom: (fromClipId) => runAction(playChain, { projectId, fromClipId }),
       playLayerGroup: (groupId) => runAction(playLayerGroup, { projectId, groupId }),
       openLayers: (layerGroupId) => navigate(paths.layers({ projectId, layerGroupId }))
     }

@@ -145,6 +145,13 @@ describe('node menu', () => {
     expect(await screen.findByLabelText('B, 0:01, chain start, then A')).toBeOnTheScreen()
   })
 
+  test('Play chain from here starts at that clip', async () => {
+    const { services, clipIds } = await openMap({ chain: ['A', 'B'] })
+    await pressControls('Menu for B', 'Play chain from here')
+    await screen.findByLabelText('B, 0:01, playing')
+    expect(services.store.getState().playback).toMatchObject({ source: { type: 'chain' }, currentClipId: clipIds.B })
+  })
+
   test('Rename changes the name', async () => {
     await openMap()
     await pressControls('Menu for A', 'Rename')

@@ -1,9 +1,9 @@
 // The pannable, zoomable canvas: joins the gestures, the ground and the map's content.
 
-import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { useStableCallback } from '#src/hooks/useStableCallback.js'
 import { findEdgeAtPoint } from '../geometry/scene.js'
 import { getDetailLevel, toMapPoint } from '../geometry/viewport.js'
 import { DottedGround } from './DottedGround.jsx'
@@ -20,14 +20,14 @@ export function MapCanvas ({ projectState, scene, viewport, commands, selectedCl
   const { drag, session } = useDrag({ projectState, selectedClipIds, renderWindow, onMove: commands.moveClips, onChain: commands.chainClips })
   const isSelecting = selectedClipIds !== null
 
-  const handleGroundTap = useCallback(({ point, viewport: tappedViewport }) => {
+  const handleGroundTap = useStableCallback(({ point, viewport: tappedViewport }) => {
     if (getDetailLevel(tappedViewport.scale) === 'overview') {
       controls.zoomBy(OVERVIEW_TAP_SCALE / tappedViewport.scale, point)
     } else if (!isSelecting) {
       const edge = findEdgeAtPoint({ scene, point: toMapPoint(tappedViewport, point), maxDistance: EDGE_TAP_DISTANCE / tappedViewport.scale })
       if (edge) commands.removeEdge(edge)
     }
-  }, [scene, controls, commands, isSelecting])
+  })
 
   const { canvasGesture, groundGesture } = useCanvasGestures({ viewportValues, drag, onViewportSettle: viewport.saveViewport, onGroundTap: handleGroundTap })
   const contentStyle = useAnimatedStyle(() => ({

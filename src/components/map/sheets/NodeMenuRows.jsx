@@ -2,6 +2,7 @@
 
 import Flag from 'lucide-react-native/icons/flag'
 import Layers from 'lucide-react-native/icons/layers'
+import ListVideo from 'lucide-react-native/icons/list-video'
 import Mic from 'lucide-react-native/icons/mic'
 import Repeat2 from 'lucide-react-native/icons/repeat-2'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
@@ -24,6 +25,7 @@ function ChainRows ({ projectState, clip, commands, menu }) {
   const isChainStart = getChainStartId(projectState) === clip.id
   return (
     <>
+      {isChained && <ListRow icon={ListVideo} label={t('player.playChainFromHere')} onPress={menu.run(() => commands.playChainFrom(clip.id))} />}
       <ListRow icon={Flag} label={t('map.menu.setChainStart')} value={isChainStart ? t('map.menu.currentStart') : undefined} onPress={menu.run(() => commands.setChainStart(clip.id))} />
       <ListRow icon={Spline} label={t('map.menu.chainTo')} value={nextClip?.name} onPress={menu.openSheet('chainTo')} />
       {(isChained || isChainStart || clip.repeatCount > 1) && (
