@@ -48,7 +48,7 @@ export function MapCanvas ({ projectState, scene, viewport, commands, selectedCl
           </View>
         </GestureDetector>
         {session?.type === 'move' && dragOverlay}
-        <Animated.View style={[styles.content, contentStyle]}>
+        <Animated.View pointerEvents='box-none' style={[styles.content, contentStyle]}>
           <MapContent
             projectState={projectState}
             scene={scene}
@@ -72,5 +72,5 @@ export function MapCanvas ({ projectState, scene, viewport, commands, selectedCl
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
   ground: { flex: 1 },
-  content: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none', transformOrigin: 'left top' }
+  content: { ...StyleSheet.absoluteFill, transformOrigin: 'left top' }
 })
