@@ -18,6 +18,8 @@ const DEFAULT_VALUES = {
   locale: 'en-US',
   // 'owned', 'pending' or 'cancelled'.
   billingResult: 'owned',
+  // The add-ons that the app store account has bought.
+  restorableProductIds: [],
   initialUrl: null,
 
   // Written by the fakes.

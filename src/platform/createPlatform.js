@@ -1,6 +1,7 @@
 // One adapter per device capability, over the real native modules or their fakes.
 // Creating an adapter loads no module.
 import { createAppState } from './appState.js'
+import { createAppStore } from './appStore.js'
 import { createAudioOutput } from './audioOutput.js'
 import { createAudioSession } from './audioSession.js'
 import { createBackButton } from './backButton.js'
@@ -26,6 +27,7 @@ export function createPlatform (modules) {
   return {
     os: modules.os,
     appState: createAppState(modules),
+    appStore: createAppStore(modules),
     audioOutput: createAudioOutput(modules),
     audioSession: createAudioSession(modules),
     backButton: createBackButton(modules),
