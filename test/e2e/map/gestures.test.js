@@ -6,6 +6,11 @@ import { waitUntil } from '#test/support/waitUntil.js'
 
 const SCALE = 0.75
 
+/** Waits for a transition to end. Playwright's own waiting may scroll the canvas element, which a finger cannot. */
+function waitForLeftEdge (locator, x) {
+  return waitUntil(async () => Math.abs((await locator.boundingBox()).x - x) < 0.01)
+}
+
 /** Opens a map at SCALE with clip A at (0, 0) and clip B at (240, 200). */
 async function openMap (phone) {
   const { projectId, clipIds } = await phone.evaluate(async ({ seed, services }, scale) => {
@@ -17,7 +22,7 @@ async function openMap (phone) {
   }, SCALE)
   await phone.navigate(paths.map({ projectId }))
   const nodes = clipIds.map((clipId) => phone.page.getByTestId(`node-${clipId}`))
-  await nodes[0].tap({ trial: true })
+  await waitForLeftEdge(nodes[0], 50)
   const getProjectState = () => phone.evaluate(({ services }, projectId) => services.library.loadProject(projectId), projectId)
   return { projectId, clipIds, nodes, getProjectState, getFirstClip: async () => (await getProjectState()).clips[clipIds[0]] }
 }
@@ -105,11 +110,11 @@ test('the viewport is the same after a restart', async () => {
   const phone = await openTestPhone()
   const map = await openMap(phone)
   await phone.page.getByRole('button', { name: 'Zoom to fit' }).tap()
-  await waitUntil(async () => Math.abs((await map.nodes[0].boundingBox()).x - 16) < 0.01)
+  await waitForLeftEdge(map.nodes[0], 16)
   await waitForPreferences(phone, map)
   await phone.reload()
   await phone.navigate(paths.map(map))
-  await map.nodes[1].tap({ trial: true })
+  await waitForLeftEdge(map.nodes[0], 16)
   expect((await map.nodes[0].boundingBox()).width).toBeCloseTo(130.4, 0)
 })
 
@@ -123,7 +128,8 @@ test('a long press opens the node menu', async () => {
 test('tapping the overview of 1,000 clips zooms in and mounts only nearby nodes', async () => {
   const phone = await openTestPhone()
   await phone.navigate(paths.map(await phone.evaluate(({ seed, services }) => seed.seedLargeProject(services, { clipCount: 1000 }))))
-  await phone.page.getByTestId('map-canvas').tap()
+  await waitForLeftEdge(phone.page.getByTestId('map-canvas'), 0)
+  await phone.tap(await getCenter(phone.page.getByTestId('map-canvas')))
   await phone.page.getByRole('button', { name: /^Menu for/ }).first().waitFor()
   expect(await phone.page.getByTestId(/^node-/).count()).toBeLessThan(100)
 })

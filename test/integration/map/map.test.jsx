@@ -90,6 +90,12 @@ describe('gestures', () => {
     expect(map.listEdges()).toEqual(['A>B'])
   })
 
+  test('a flick keeps the map moving after the release', async () => {
+    const { services, projectId } = await openMap()
+    await (await startDrag({ from: [300, 400], to: [310, 400] })).release({ velocityX: 300 })
+    await waitFor(() => expect(selectProjectPreferences(services.store.getState(), projectId).viewport.x).toBeGreaterThan(20))
+  })
+
   test('panning the ground stores the viewport', async () => {
     const { services, projectId } = await openMap()
     await drag({ from: [300, 400], to: [250, 430] })

@@ -56,7 +56,10 @@ export async function startDrag ({ from: [fromX, fromY], to: [x, y] }) {
     pan.activate({ x: fromX, y: fromY, translationX: 0, translationY: 0, numberOfPointers: 1 })
     pan.update({ x, y, translationX: x - fromX, translationY: y - fromY, numberOfPointers: 1 })
   })
-  return { release: () => act(async () => pan.end({ velocityX: 0, velocityY: 0 })), cancel: () => act(async () => pan.cancel()) }
+  return {
+    release: ({ velocityX = 0 } = {}) => act(async () => pan.end({ velocityX, velocityY: 0 })),
+    cancel: () => act(async () => pan.cancel())
+  }
 }
 
 export async function drag (points) {
