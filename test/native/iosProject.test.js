@@ -42,7 +42,20 @@ test('audio continues in the background', () => {
 
 test('riffatlas:// links reach React Native', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['riffatlas'])
-  expect(appDelegate).toContain('RCTLinkingManager.application(application, open: url, options: options)')
+  expect(appDelegate).toContain('RCTLinkingManager.application(UIApplication.shared, open: context.url, options: [:])')
+})
+
+test('the scene manifest names a delegate that the app defines, as the iOS 27 SDK requires', () => {
+  const [{ UISceneDelegateClassName }] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication
+
+  expect(UISceneDelegateClassName).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate')
+  expect(appDelegate).toContain('class SceneDelegate: UIResponder, UIWindowSceneDelegate')
+})
+
+test('every pod target has the app’s deployment target', () => {
+  const [, podVersion] = /\['IPHONEOS_DEPLOYMENT_TARGET'\] = '(.+)'/.exec(podfile)
+
+  expect(listBuildSettingValues('IPHONEOS_DEPLOYMENT_TARGET')).toEqual([podVersion])
 })
 
 test('the app delegate starts the component that index.js registers', () => {
