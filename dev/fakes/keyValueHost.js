@@ -5,6 +5,12 @@ import { setImmediate } from 'node:timers/promises'
 
 // Android cannot read a row that is larger than its cursor window.
 const MAX_VALUE_BYTE_COUNT = 2 * 1024 * 1024
+// SQLite's limit on the variables of one statement, on Android 11 and earlier.
+const MAX_KEY_COUNT = 999
+
+function validateKeyCount (keys) {
+  if (keys.length > MAX_KEY_COUNT) throw new Error(`too many SQL variables (code 1 SQLITE_ERROR): ${keys.length} keys, the limit is ${MAX_KEY_COUNT}`)
+}
 
 export function createKeyValueHost ({ path, deviceState }) {
   const values = new Map()
@@ -35,12 +41,18 @@ export function createKeyValueHost ({ path, deviceState }) {
   }
 
   return {
-    getMany: (keys) => setImmediate(Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null]))),
+    async getMany (keys) {
+      validateKeyCount(keys)
+      return setImmediate(Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])))
+    },
     getAllKeys: () => setImmediate([...values.keys()]),
     async setMany (entries) {
       Object.entries(entries).forEach(validateEntry)
       await commitTransaction(Object.entries(entries))
     },
-    removeMany: async (keys) => commitTransaction(keys.map((key) => [key, null]))
+    async removeMany (keys) {
+      validateKeyCount(keys)
+      await commitTransaction(keys.map((key) => [key, null]))
+    }
   }
 }
