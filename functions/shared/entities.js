@@ -8,6 +8,8 @@ export const MAX_LYRICS_LENGTH = 10000
 export const MAX_LAYER_COUNT = 16
 export const MAX_REPEAT_COUNT = 16
 export const MAX_MARKER_COUNT = 500
+export const MIN_BPM = 30
+export const MAX_BPM = 300
 export const CLIP_COLORS = ['teal', 'blue', 'yellow', 'orange', 'pink', 'purple', 'green', 'gray']
 
 export const idSchema = z.guid()
@@ -34,7 +36,7 @@ export const effectSettingsSchema = z.object({
 })
 
 export const tempoSchema = z.object({
-  bpm: z.int().min(30).max(300),
+  bpm: z.int().min(MIN_BPM).max(MAX_BPM),
   beatsPerBar: z.int().min(1).max(12),
   downbeatFrame: frameSchema
 })

@@ -1,3 +1,4 @@
+import { MAX_BPM, MIN_BPM } from '@riffatlas/functions/shared/entities.js'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -10,6 +11,7 @@ import { Slider } from '#src/components/common/Slider.jsx'
 import { SwitchRow } from '#src/components/common/SwitchRow.jsx'
 import { useRunAction } from '#src/hooks/useRunAction.js'
 import { paths } from '#src/paths.js'
+import { MAX_CROSSFADE_MS } from '#src/store/settings.js'
 import { spacing } from '#src/styles/metrics.js'
 import { SettingChoice } from './SettingChoice.jsx'
 
@@ -25,8 +27,8 @@ export function RecordingSection () {
       <SettingChoice name='metronomeOutput' label={t('settings.metronomeOutput')} values={['speaker', 'earphones']} getLabel={(value) => t(`settings.outputs.${value}`)} />
       <SettingChoice name='countInBarCount' label={t('settings.countIn')} values={[0, 1, 2]} getLabel={(count) => count === 0 ? t('settings.off') : t('settings.barCount', { count })} />
       <View>
-        <Slider label={t('settings.defaultBpm')} value={settings.defaultBpm} minimum={30} maximum={300} step={1} formatValue={(bpm) => `${bpm} BPM`} onCommit={saveSetting('defaultBpm')} />
-        <Slider label={t('settings.crossfade')} value={settings.crossfadeMs} minimum={0} maximum={500} step={5} formatValue={(durationMs) => `${durationMs} ms`} onCommit={saveSetting('crossfadeMs')} />
+        <Slider label={t('settings.defaultBpm')} value={settings.defaultBpm} minimum={MIN_BPM} maximum={MAX_BPM} step={1} formatValue={(bpm) => `${bpm} BPM`} onCommit={saveSetting('defaultBpm')} />
+        <Slider label={t('settings.crossfade')} value={settings.crossfadeMs} minimum={0} maximum={MAX_CROSSFADE_MS} step={5} formatValue={(durationMs) => `${durationMs} ms`} onCommit={saveSetting('crossfadeMs')} />
         <SwitchRow label={t('settings.recordOnLaunch')} description={t('settings.recordOnLaunchHint')} value={settings.recordOnLaunch} onChange={saveSetting('recordOnLaunch')} hasDivider />
         <ListRow label={t('settings.latency')} description={t('settings.latencyHint')} hasChevron hasDivider={false} onPress={() => navigate(paths.latency())} />
       </View>
