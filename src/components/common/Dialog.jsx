@@ -1,8 +1,10 @@
 // A modal card with a headline, a message and stacked actions. Without `onDismiss` only an action closes it.
+// It uses the Modal that Paper's Dialog wraps, because the Dialog gives its scrim a fixed English name.
 
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
-import { Dialog as PaperDialog } from 'react-native-paper'
+import { Modal } from 'react-native-paper'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAnnouncement } from '#src/hooks/useAnnouncement.js'
@@ -16,6 +18,7 @@ import { Text } from './Text.jsx'
 const MAX_DIALOG_WIDTH = 400
 
 function DialogSurface ({ progress, isVisible, onDismiss, isScrimDismissable = true, title, message, icon, actions = [], children, style, testID }) {
+  const { t } = useTranslation()
   const { colors } = useAppTheme()
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
   const insets = useSafeAreaInsets()
@@ -29,15 +32,16 @@ function DialogSurface ({ progress, isVisible, onDismiss, isScrimDismissable = t
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]} onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}>
-      <PaperDialog
+      <Modal
         visible={isVisible}
         onDismiss={onDismiss}
         dismissable={Boolean(onDismiss) && isScrimDismissable}
         dismissableBackButton={Boolean(onDismiss)}
         testID={testID}
-        style={[styles.dialog, { width, borderColor: colors.outlineVariant }, style]}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.surface, borderColor: colors.outlineVariant }, style]}
       >
-        <View role='dialog' aria-label={title} style={[styles.body, { maxHeight }]}>
+        <View role='dialog' aria-label={title} style={{ maxHeight }}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>
             {icon ? <Icon icon={icon} size={32} /> : null}
             <Text role='heading' variant='title'>{title}</Text>
@@ -46,7 +50,7 @@ function DialogSurface ({ progress, isVisible, onDismiss, isScrimDismissable = t
             {actions.length > 0 && <DialogActions actions={actions} />}
           </ScrollView>
         </View>
-      </PaperDialog>
+      </Modal>
     </Animated.View>
   )
 }
@@ -63,7 +67,6 @@ export function Dialog ({ isVisible, onDismiss, ...dialogProps }) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', marginHorizontal: 0, marginVertical: 0, borderWidth: BORDER_WIDTH },
-  body: { marginTop: 0 },
+  dialog: { alignSelf: 'center', borderWidth: BORDER_WIDTH },
   content: { padding: spacing.xl, gap: spacing.md }
 })
