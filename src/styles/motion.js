@@ -2,8 +2,7 @@
 
 import { Easing } from 'react-native-reanimated'
 
-export const COLOR_DURATION_MS = 150
 export const MOVEMENT_DURATION_MS = 280
 
-export const colorTiming = { duration: COLOR_DURATION_MS }
+export const feedbackTiming = { duration: 150 }
 export const movementTiming = { duration: MOVEMENT_DURATION_MS, easing: Easing.out(Easing.cubic) }

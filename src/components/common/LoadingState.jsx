@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated'
 import { spacing } from '#src/styles/metrics.js'
-import { colorTiming } from '#src/styles/motion.js'
+import { feedbackTiming } from '#src/styles/motion.js'
 import { Spinner } from './Spinner.jsx'
 import { Text } from './Text.jsx'
 
@@ -18,7 +18,7 @@ export function LoadingState ({ label, style, testID }) {
   const text = label ?? t('common.loading')
 
   useEffect(() => {
-    opacity.set(withDelay(REVEAL_DELAY_MS, withTiming(1, colorTiming)))
+    opacity.set(withDelay(REVEAL_DELAY_MS, withTiming(1, feedbackTiming)))
   }, [opacity])
 
   return (

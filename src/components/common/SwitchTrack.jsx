@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { BORDER_WIDTH } from '#src/styles/metrics.js'
-import { colorTiming } from '#src/styles/motion.js'
+import { feedbackTiming } from '#src/styles/motion.js'
 
 const THUMB_TRAVEL = 18
 
 export function SwitchTrack ({ value, isDisabled }) {
   const { colors, isDisplay } = useAppTheme()
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, colorTiming) }] }))
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, feedbackTiming) }] }))
   const trackStyle = {
     borderColor: value && !isDisplay ? colors.selected : colors.outline,
     backgroundColor: value ? colors.selected : 'transparent',

@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets'
 import { Icon } from '#src/components/common/Icon.jsx'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
-import { colorTiming } from '#src/styles/motion.js'
+import { feedbackTiming } from '#src/styles/motion.js'
 
 const EDGE_WIDTH = 20
 // Longer than the activation distance of a page's own drags, so those win near the edge.
@@ -34,7 +34,7 @@ export function EdgeSwipe ({ isEnabled, onSwipe, children }) {
     onDeactivate: ({ canceled, translationX, velocityX }) => {
       'worklet'
       if (!canceled && (translationX > BACK_DISTANCE || velocityX > BACK_VELOCITY)) scheduleOnRN(onSwipe)
-      distance.set(withTiming(0, colorTiming))
+      distance.set(withTiming(0, feedbackTiming))
     }
   })
 
