@@ -7,3 +7,5 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 setUpTests()
 // Screens wait on real file I/O.
 configure({ asyncUtilTimeout: 15000 })
+// That I/O updates the store outside act(), so React must not expect it. The library's own calls still use act().
+beforeEach(() => { globalThis.IS_REACT_ACT_ENVIRONMENT = false })
