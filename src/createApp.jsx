@@ -1,7 +1,7 @@
 // The composition root. An entry point passes the platform, billing and media
 // store in; nothing below this module chooses between real and fake.
 
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 
 import { launchApp, openFirstScreen, startBackgroundServices } from '#src/actions/launch.js'
 import { AppShell } from '#src/components/shell/AppShell.jsx'
@@ -10,23 +10,36 @@ import { routes } from '#src/routes.js'
 
 export function createApp (parameters) {
   const services = createServices(parameters)
-  const launched = launchApp(services).catch((launchError) => ({ launchError }))
-  // A timer, so that the first screen renders before this work begins.
-  launched.then(({ launchError }) => launchError ?? setTimeout(() => startBackgroundServices(services), 0))
 
-  // Android can recreate its activity while JavaScript keeps running, which mounts App again.
-  let mountCount = 0
-  async function resolveFirstScreen () {
-    const isFirstMount = ++mountCount === 1
-    const result = await launched
-    return isFirstMount || result.launchError ? result : openFirstScreen(services)
+  async function startLaunch () {
+    try {
+      const firstScreen = await launchApp(services)
+      // A timer, so that the first screen renders before this work begins.
+      setTimeout(() => startBackgroundServices(services), 0)
+      return firstScreen
+    } catch (launchError) {
+      return { launchError }
+    }
+  }
+
+  let launchPromise = startLaunch()
+  let requestCount = 0
+
+  // Called again by "Try again", and when Android recreates its activity while JavaScript keeps running.
+  function resolveFirstScreen () {
+    if (++requestCount > 1) launchPromise = launchPromise.then(({ launchError }) => launchError ? startLaunch() : openFirstScreen(services))
+    return launchPromise
   }
 
   /** `props` are AppShell's, and override the launch result. */
   function App (props) {
     const [launchResult, setLaunchResult] = useState(null)
-    useEffect(() => { resolveFirstScreen().then(setLaunchResult) }, [])
-    return launchResult && <AppShell services={services} routes={routes} {...launchResult} {...props} />
+    const showFirstScreen = useCallback(() => {
+      setLaunchResult(null)
+      resolveFirstScreen().then(setLaunchResult)
+    }, [])
+    useEffect(showFirstScreen, [showFirstScreen])
+    return launchResult && <AppShell services={services} routes={routes} onRetryLaunch={showFirstScreen} {...launchResult} {...props} />
   }
 
   return { App, services }

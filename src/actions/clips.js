@@ -1,7 +1,7 @@
 // Copy, paste, duplicate and move. Every new clip has its own file.
 
 import { AppError } from '#src/errors.js'
-import { deleteClips } from '#src/project/commands/clips.js'
+import { deleteUnchangedClips } from '#src/project/commands/clips.js'
 import { addClipCopies } from '#src/project/commands/copies.js'
 import { findLayerGroup, requireLayerCapacity } from '#src/project/layerGroups.js'
 import { decorateName } from '#src/project/names.js'
@@ -17,14 +17,14 @@ function getClips (projectState, clipIds) {
 
 const nameAsCopy = (i18n, clip) => ({ ...clip, name: decorateName(clip.name, (name) => i18n.t('project.copyName', { name })) })
 
-async function addCopies (services, { projectId, clips, signal, onProgress, ...parameters }) {
+async function addCopies (services, { projectId, clips, isUndoable, signal, onProgress, ...parameters }) {
   await services.library.loadProject(projectId)
   return copyClipsIntoProject(services, {
     clips,
     projectId,
     signal,
     onProgress,
-    storeCopies: (copies) => services.library.commitChanges({ projectId, command: addClipCopies, parameters: { copies, ...parameters } })
+    storeCopies: (copies) => services.library.commitChanges({ projectId, command: addClipCopies, parameters: { copies, ...parameters }, isUndoable })
   })
 }
 
@@ -56,10 +56,12 @@ export async function duplicateClip (services, { projectId, clipId, withLayers =
 /**
  * Moves clips with the edges and groups among them. The originals are deleted
  * only after the copies are stored, so a kill leaves the clips in both projects at worst.
+ * The target records no undo step, which would leave the clips in neither project.
  */
 export async function moveClipsToProject (services, { projectId, clipIds, targetProjectId, signal, onProgress }) {
   const projectState = await services.library.loadProject(projectId)
   const { edges, layerGroups } = projectState
-  await addCopies(services, { projectId: targetProjectId, clips: getClips(projectState, clipIds), edges, layerGroups, signal, onProgress })
-  await services.library.commitChanges({ projectId, command: deleteClips, parameters: { clipIds } })
+  const clips = getClips(projectState, clipIds)
+  await addCopies(services, { projectId: targetProjectId, clips, edges, layerGroups, isUndoable: false, signal, onProgress })
+  await services.library.commitChanges({ projectId, command: deleteUnchangedClips, parameters: { clips } })
 }

@@ -20,7 +20,7 @@ export async function openFirstScreen (services) {
   return { initialPath }
 }
 
-/** Runs once in a process, and resolves like `openFirstScreen`. */
+/** Runs once in a process, or again after a failure, and resolves like `openFirstScreen`. */
 export async function launchApp (services) {
   const { database, store, recorder, audioFiles } = services
   const records = await database.getRecords([FORMAT_VERSION_KEY, SETTINGS_KEY])
@@ -36,7 +36,7 @@ export function startBackgroundServices (services) {
   const { platform, library, auth, sync, purchases } = services
   watchPlayback(services)
   platform.appState.subscribe((appState) => {
-    if (appState === 'background') library.writeSnapshots().catch(() => {})
+    if (appState === 'background') library.writeSnapshots()
   })
   return Promise.allSettled([purchases.start(), auth.start(), sync.start(), removeExpiredExports(services)])
 }

@@ -1,14 +1,29 @@
 // Use cases that copy, measure or remove all of a project's files.
 
+import { deleteClips } from '#src/project/commands/clips.js'
 import { createProjectDuplicate } from '#src/project/duplicateProject.js'
 import { decorateName, getProjectName } from '#src/project/names.js'
+import { applyChanges } from '#src/project/projectState.js'
+import { showNotice } from '#src/store/notices.js'
 import { copyClipsIntoProject } from './copyAudio.js'
 import { deleteSharedProject } from './sharedProjects.js'
 
-/** Resolves with the copy's id. A failed, cancelled or killed copy leaves nothing behind. */
+async function listUnreadableClipIds ({ audioFiles, sync }, { project, clips }) {
+  const clipIds = Object.keys(clips)
+  sync.assertAudioAvailable({ projectId: project.id, clipIds })
+  const statuses = await Promise.all(clipIds.map((clipId) => audioFiles.checkAudio(clips[clipId])))
+  return clipIds.filter((clipId, index) => statuses[index] !== 'ok')
+}
+
+/**
+ * Resolves with the copy's id. Clips whose audio is missing or damaged are left out.
+ * A failed, cancelled or killed copy leaves nothing behind.
+ */
 export async function duplicateProject (services, { projectId: sourceProjectId, signal, onProgress }) {
-  const { library, clock, generateId, i18n } = services
-  const projectState = await library.loadProject(sourceProjectId)
+  const { library, store, clock, generateId, i18n } = services
+  const sourceState = await library.loadProject(sourceProjectId)
+  const skippedClipIds = await listUnreadableClipIds(services, sourceState)
+  const projectState = applyChanges(sourceState, deleteClips(sourceState, { clipIds: skippedClipIds, now: clock.now() }))
   const name = decorateName(getProjectName(projectState.project, i18n.t), (name) => i18n.t('project.copyName', { name }))
   const projectId = generateId()
   const storeCopies = (copies) => library.createProject(createProjectDuplicate({ projectState, copies, projectId, name, now: clock.now(), generateId }))
@@ -20,6 +35,7 @@ export async function duplicateProject (services, { projectId: sourceProjectId, 
     await library.deleteProject(projectId)
     throw error
   }
+  if (skippedClipIds.length > 0) store.dispatch(showNotice({ messageKey: 'project.clipsNotCopied', values: { count: skippedClipIds.length } }))
   return projectId
 }
 

@@ -16,6 +16,15 @@ const isContentChange = ({ entityType, nextValue }) => entityType !== 'project' 
 export function createCommits ({ store, database, opQueue, clock, generateId, notifyListeners }) {
   let editOpCount = 0
 
+  /** A caller removes the new audio of a failed commit, so a subscriber's error must not reject a stored one. */
+  function publishStoredChange (action) {
+    try {
+      store.dispatch(action)
+    } catch (error) {
+      console.error('store subscriber failed', error)
+    }
+  }
+
   function getProjectState (projectId) {
     const projectState = selectProjectState(store.getState(), projectId)
     if (!projectState) throw new AppError('project.notFound', `project ${projectId} does not exist`)
@@ -34,7 +43,7 @@ export function createCommits ({ store, database, opQueue, clock, generateId, no
   async function storeProject ({ projectState, records }) {
     const summary = createSummary(projectState)
     await writeRecords({ ...records, [getSummaryKey(summary.id)]: summary })
-    store.dispatch(projectChanged({ projectState, summary }))
+    publishStoredChange(projectChanged({ projectState, summary }))
   }
 
   function createEditOp (projectId, changes) {
@@ -70,7 +79,7 @@ export function createCommits ({ store, database, opQueue, clock, generateId, no
     await storeProject({ projectState: nextState, records: { ...extraRecords, ...queuedOp?.records, ...entityRecords } })
 
     queuedOp?.onCommitted?.()
-    if (isUndoable) store.dispatch(editCommitted(createEditOp(projectId, changes)))
+    if (isUndoable) publishStoredChange(editCommitted(createEditOp(projectId, changes)))
     notifyListeners({ projectId, changes, isSynchronized, isProjectDeleted: false })
     return changes
   }

@@ -104,9 +104,8 @@ export function createLibrary ({ platform, store, database, audioFiles, opQueue,
     if (projectState !== previousState) await commits.storeProject({ projectState })
   }
 
-  async function writeSnapshots () {
-    for (const projectState of Object.values(store.getState().projects.byId)) await snapshots.writeSnapshot(projectState)
-  }
+  /** A snapshot that fails is written at the next call, and does not hold up the others. */
+  const writeSnapshots = () => Promise.allSettled(Object.values(store.getState().projects.byId).map(snapshots.writeSnapshot))
 
   return {
     loadSummaries: () => enqueue(() => selectProjectSummaries(store.getState())),

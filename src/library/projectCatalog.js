@@ -2,6 +2,7 @@
 // ones whose files are still to be removed, so a kill never leaves half a
 // project. The library calls these functions one at a time.
 
+import { idSchema } from '@riffatlas/functions/shared/entities.js'
 import { z } from 'zod'
 
 import { createProject, LOCAL_PROJECT_FIELDS } from '#src/project/createEntities.js'
@@ -45,9 +46,14 @@ export function createProjectCatalog ({ database, audioFiles, snapshots, clock, 
     return parseProjectRecords({ records, fallbackProject }).projectState
   }
 
-  /** A snapshot holds no synchronisation state, so a shared project returns as a local one. */
+  /**
+   * Returns null for a directory without a snapshot or audio, as a copy into a deleted project leaves.
+   * A snapshot holds no synchronisation state, so a shared project returns as a local one.
+   */
   async function restoreProject (projectId) {
-    const projectState = parseRecords(projectId, await snapshots.readSnapshotRecords(projectId))
+    const records = await snapshots.readSnapshotRecords(projectId)
+    if (records.length === 0 && (await audioFiles.listProjectAudio(projectId)).length === 0) return null
+    const projectState = parseRecords(projectId, records)
     return addProject({ projectState: { ...projectState, project: { ...projectState.project, ...LOCAL_PROJECT_FIELDS } } })
   }
 
@@ -68,9 +74,17 @@ export function createProjectCatalog ({ database, audioFiles, snapshots, clock, 
     const records = await database.getRecords(index.projectIds.map(getSummaryKey))
     const summaries = await Promise.all(index.projectIds.map((projectId) => parseSummary(projectId, records[getSummaryKey(projectId)])))
     const knownProjectIds = new Set([...index.projectIds, ...index.discardedProjectIds])
-    const restoredProjectIds = (await audioFiles.listProjectIds()).filter((projectId) => !knownProjectIds.has(projectId))
-    for (const projectId of restoredProjectIds) summaries.push(await restoreProject(projectId))
-    return { summaries, restoredProjectIds, discardedProjectIds: index.discardedProjectIds }
+    const unknownProjectIds = (await audioFiles.listProjectIds()).filter((name) => !knownProjectIds.has(name) && idSchema.safeParse(name).success)
+    const restoredSummaries = []
+    for (const projectId of unknownProjectIds) {
+      const summary = await restoreProject(projectId)
+      if (summary) restoredSummaries.push(summary)
+    }
+    return {
+      summaries: [...summaries, ...restoredSummaries],
+      restoredProjectIds: restoredSummaries.map(({ id }) => id),
+      discardedProjectIds: index.discardedProjectIds
+    }
   }
 
   return { readSummaries, addProject, discardProject, removeDiscardedProject }

@@ -2,7 +2,7 @@ import Settings from 'lucide-react-native/icons/settings'
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { loadProjectSummaries } from '#src/actions/projects.js'
@@ -24,17 +24,17 @@ import { useLoad } from '#src/hooks/useLoad.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
 import { paths } from '#src/paths.js'
 import { selectProjectSummaries } from '#src/store/projects.js'
-
-const EMPTY_SEARCH = { query: '', isFavoritesOnly: false }
+import { searchChanged, searchCleared } from '#src/store/search.js'
 
 function SearchableProjects ({ summaries, onOpenMenu, ...listActions }) {
-  const [search, setSearch] = useState(EMPTY_SEARCH)
+  const dispatch = useDispatch()
+  const search = useSelector((state) => state.search)
   const isSearching = search.query.trim() !== '' || search.isFavoritesOnly
-  useBackHandler(() => setSearch(EMPTY_SEARCH), isSearching)
+  useBackHandler(() => dispatch(searchCleared()), isSearching)
 
   return (
     <>
-      <SearchField {...search} onChange={setSearch} />
+      <SearchField {...search} onChange={(nextSearch) => dispatch(searchChanged(nextSearch))} />
       {isSearching ? <SearchResults {...search} onOpenMenu={onOpenMenu} /> : <ProjectList summaries={summaries} onOpenMenu={onOpenMenu} {...listActions} />}
     </>
   )

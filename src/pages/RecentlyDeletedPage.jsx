@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { loadRecentlyDeleted, removeDeletedAudio, restoreDeletedAudio } from '#src/actions/recentlyDeleted.js'
+import { stopPlayback } from '#src/actions/playback.js'
+import { loadRecentlyDeleted, playDeletedAudio, removeDeletedAudio, restoreDeletedAudio } from '#src/actions/recentlyDeleted.js'
 import { Button } from '#src/components/common/Button.jsx'
 import { ConfirmDialog } from '#src/components/common/ConfirmDialog.jsx'
 import { EmptyState } from '#src/components/common/EmptyState.jsx'
@@ -16,6 +17,7 @@ import { Text } from '#src/components/common/Text.jsx'
 import { DeletedAudioRow } from '#src/components/settings/DeletedAudioRow.jsx'
 import { useGoBack } from '#src/hooks/useGoBack.js'
 import { useLoad } from '#src/hooks/useLoad.js'
+import { useStopPlaybackOnUnmount } from '#src/hooks/usePlayback.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
 import { useServices } from '#src/hooks/useServices.js'
 import { useShowNotice } from '#src/hooks/useShowNotice.js'
@@ -47,9 +49,13 @@ export function RecentlyDeletedPage () {
   const records = useRestorableRecords()
   const [recordsToRemove, setRecordsToRemove] = useState([])
   const retention = t('settings.deleted.retention', { dayCount: RETENTION_DAY_COUNT })
+  const playingEntityId = useSelector(({ playback }) => playback.status === 'playing' ? playback.currentClipId : null)
+  useStopPlaybackOnUnmount()
 
-  async function restoreAudio ({ entityType, entity }) {
-    const { isSuccess, value: clipId } = await runAction(restoreDeletedAudio, { entityType, entity })
+  async function restoreAudio ({ entity }) {
+    // The row leaves the list, and its Stop button with it.
+    if (entity.id === playingEntityId) runAction(stopPlayback)
+    const { isSuccess, value: clipId } = await runAction(restoreDeletedAudio, { entity })
     const action = { labelKey: 'settings.deleted.show', path: paths.map({ projectId: entity.projectId, focusClipId: clipId }) }
     if (isSuccess) showNotice({ messageKey: 'settings.deleted.restored', values: { name: entity.name }, action })
   }
@@ -59,11 +65,22 @@ export function RecentlyDeletedPage () {
     setRecordsToRemove([])
   }
 
+  const renderRecord = ({ item: record }) => (
+    <DeletedAudioRow
+      record={record}
+      isPlaying={record.entity.id === playingEntityId}
+      onPlay={() => runAction(playDeletedAudio, { entity: record.entity })}
+      onStop={() => runAction(stopPlayback)}
+      onRestore={() => restoreAudio(record)}
+      onRemove={() => setRecordsToRemove([record])}
+    />
+  )
+
   const list = (
     <FlatList
       data={records}
       keyExtractor={(record) => record.entity.id}
-      renderItem={({ item }) => <DeletedAudioRow record={item} onRestore={() => restoreAudio(item)} onRemove={() => setRecordsToRemove([item])} />}
+      renderItem={renderRecord}
       ListHeaderComponent={<Text variant='meta' style={styles.introduction}>{retention}</Text>}
       ListFooterComponent={<Button variant='danger' label={t('settings.deleted.removeAll')} onPress={() => setRecordsToRemove(records)} style={styles.removeAll} />}
       contentContainerStyle={centeredContent}

@@ -3,6 +3,7 @@
 import { CLIP_AUDIO_FIELDS } from '@riffatlas/functions/shared/entities.js'
 import { pickFields } from '@riffatlas/functions/shared/syncProtocol.js'
 
+import { AppError } from '#src/errors.js'
 import { defineCommand } from './defineCommand.js'
 import { findPositionInDraft, insertClip } from './draftEdits.js'
 import { isPositionFree } from './placement.js'
@@ -21,10 +22,13 @@ export function listExpiringRecords (projectState) {
     ({ ...record, expiresAt: (record.entity.deletedAt ?? record.entity.replacedAt) + RETENTION_MS }))
 }
 
-/** Audio that a live clip uses again, as after an undo, is not listed. */
+/** Lists each file once, under its latest record. Audio that a live clip uses again, as after an undo, is not listed. */
 export function listRestorableRecords (projectState, now) {
   const liveFilePaths = new Set(Object.values(projectState.clips).map((clip) => clip.filePath))
-  return listExpiringRecords(projectState).filter(({ entity, expiresAt }) => entity.filePath && expiresAt > now && !liveFilePaths.has(entity.filePath))
+  const records = listExpiringRecords(projectState)
+    .filter(({ entity, expiresAt }) => entity.filePath && expiresAt > now && !liveFilePaths.has(entity.filePath))
+    .sort((first, second) => first.expiresAt - second.expiresAt)
+  return [...new Map(records.map((record) => [record.entity.filePath, record])).values()]
 }
 
 /** Keeps a record of each file that `changes` take away from a clip. Its state is the one before `changes`. */
@@ -40,13 +44,18 @@ export const recordReplacedAudio = defineCommand((draft, { changes }) => {
 })
 
 /** A deleted clip returns to its position if that is free. Replaced audio returns as a new clip beside its successor. */
-export const restoreRecord = defineCommand((draft, { entityType, entity, name }) => {
+export const restoreRecord = defineCommand((draft, { entity: { filePath }, name }) => {
+  if (Object.values(draft.state.clips).some((clip) => clip.filePath === filePath)) return
+  const record = listRestorableRecords(draft.state, draft.now).find(({ entity }) => entity.filePath === filePath)
+  if (!record) throw new AppError('project.audioExpired', `no restorable record names ${filePath}`)
+
+  const { entityType, entity } = record
   if (entityType === 'replacedAudio') {
     insertClip(draft, { name, audio: entity, fields: pickFields(entity, CLIP_AUDIO_FIELDS), besideClipId: entity.clipId })
     return
   }
   const position = isPositionFree(Object.values(draft.state.clips), entity) ? {} : findPositionInDraft(draft, {})
-  draft.put('clip', { ...draft.find('clip', entity.id), ...position, deletedAt: null })
+  draft.put('clip', { ...entity, ...position, deletedAt: null })
 })
 
 /** Expires every deleted or replaced record that names one of `filePaths`. */

@@ -10,6 +10,7 @@ import { projectPreferencesReducer } from './projectPreferences.js'
 import { projectsReducer } from './projects.js'
 import { purchasesReducer } from './purchases.js'
 import { recorderReducer } from './recorder.js'
+import { searchReducer } from './search.js'
 import { settingsReducer } from './settings.js'
 import { syncReducer } from './sync.js'
 import { transferReducer } from './transfer.js'
@@ -27,6 +28,7 @@ export function createStore () {
       projects: projectsReducer,
       purchases: purchasesReducer,
       recorder: recorderReducer,
+      search: searchReducer,
       settings: settingsReducer,
       sync: syncReducer,
       transfer: transferReducer

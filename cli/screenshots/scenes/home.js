@@ -1,4 +1,4 @@
-// Home, search, and the Settings screens.
+// Home, search, the Settings screens, and the screens that replace one that failed.
 
 import { paths } from '#src/paths.js'
 
@@ -32,6 +32,12 @@ async function openProjectMenu (phone) {
   await pressButton(phone, 'common.menuFor', { name: '夜明けのワルツ' })
 }
 
+/** Makes the database fail to list the keys under `project/`. */
+const failProjectReads = (phone) => phone.evaluate(({ services: { database } }) => {
+  const { listKeys } = database
+  database.listKeys = (prefix) => prefix.startsWith('project/') ? Promise.reject(new Error('Injected I/O failure')) : listKeys(prefix)
+})
+
 export const scenes = {
   'home-empty': (phone) => phone.navigate(paths.home()),
   'home-projects': seedLibrary,
@@ -43,6 +49,30 @@ export const scenes = {
   },
   'home-search': (phone) => searchFor(phone, 'har'),
   'home-search-empty': (phone) => searchFor(phone, 'xylophone'),
+  'home-search-error': async (phone) => {
+    await seedLibrary(phone)
+    await phone.reload()
+    await failProjectReads(phone)
+    await phone.page.getByRole('searchbox').fill('har')
+  },
+  'error-project': async (phone) => {
+    const { projectId } = await phone.seedDemoProject()
+    await phone.reload()
+    await failProjectReads(phone)
+    await phone.navigate(paths.map({ projectId }))
+  },
+  'error-crash': async (phone) => {
+    await phone.evaluate(({ services }) => { services.platform.device.getAppVersion = () => { throw new Error('Injected render failure') } })
+    await phone.navigate(paths.about())
+  },
+  'error-launch': async (phone) => {
+    await phone.page.route('**/preview/call', (route) => route.fulfill({ json: { error: { message: 'Injected I/O failure' } } }))
+    await phone.reload()
+  },
+  'error-newer-format': async (phone) => {
+    await phone.evaluate(({ services }) => services.database.setRecords({ formatVersion: 99 }))
+    await phone.reload()
+  },
   'settings-top': (phone) => phone.navigate(paths.settings()),
   'settings-bottom': async (phone) => {
     await phone.navigate(paths.settings())

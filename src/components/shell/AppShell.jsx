@@ -34,7 +34,7 @@ function createShell ({ routes, initialPath }) {
 }
 
 /** `onRouterReady` receives the router, for navigating from outside React. */
-export function AppShell ({ services, routes, initialPath = paths.home(), launchError, onRouterReady }) {
+export function AppShell ({ services, routes, initialPath = paths.home(), launchError, onRetryLaunch, onRouterReady }) {
   const [shell] = useState(() => createShell({ routes, initialPath }))
   const [queryClient] = useState(createQueryClient)
   const { router } = shell.navigation
@@ -61,7 +61,7 @@ export function AppShell ({ services, routes, initialPath = paths.home(), launch
               <I18nextProvider i18n={services.i18n}>
                 <ShellContext value={shell}>
                   <ThemedRoot>
-                    {launchError ? <LaunchErrorScreen error={launchError} /> : <RouterProvider router={router} future={ROUTER_FUTURE_FLAGS} />}
+                    {launchError ? <LaunchErrorScreen error={launchError} onRetry={onRetryLaunch} /> : <RouterProvider router={router} future={ROUTER_FUTURE_FLAGS} />}
                   </ThemedRoot>
                 </ShellContext>
               </I18nextProvider>

@@ -51,7 +51,7 @@ export default {
   errorTitle: 'Something went wrong',
   crashMessage: 'This screen stopped working. Your recordings are safe on this phone.',
   launchErrorTitle: "Can't open your library",
-  launchErrorMessage: 'Nothing was changed or deleted. Close Riff Atlas, check that this phone has free space, and open it again.',
+  launchErrorMessage: 'Nothing was changed or deleted. Check that this phone has free space, then try again.',
   goToProjects: 'Go to projects',
   openingProject: 'Opening project',
   projectErrorTitle: "Can't open this project",

@@ -8,7 +8,10 @@ export default {
   recordsDamaged_one: 'One item in this project is damaged and is hidden. Everything else opened.',
   recordsDamaged_other: '{{count}} items in this project are damaged and are hidden. Everything else opened.',
   recoveryPostponed: 'Couldn’t check this project for lost recordings. Nothing was removed; it is checked again next launch.',
+  clipsNotCopied_one: 'One clip’s audio is missing or damaged, so the copy leaves it out.',
+  clipsNotCopied_other: 'The audio of {{count}} clips is missing or damaged, so the copy leaves them out.',
   errors: {
+    audioExpired: 'This recording is no longer in Recently Deleted.',
     notFound: 'This project is no longer on this phone.',
     entityNotFound: 'That is no longer on the map.',
     invalidValue: 'That value is out of range, so nothing was changed.',

@@ -26,6 +26,8 @@ export default {
     kinds: { clip: 'Deleted clip', replacedAudio: 'Earlier version' },
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
+    playNamed: 'Play {{name}}',
+    stopNamed: 'Stop {{name}}',
     restore: 'Restore',
     restoreNamed: 'Restore {{name}}',
     restored: '“{{name}}” is back on its map.',

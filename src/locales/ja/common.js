@@ -48,7 +48,7 @@ export default {
   errorTitle: '問題が発生しました',
   crashMessage: 'この画面を表示できませんでした。録音はこの端末に残っています。',
   launchErrorTitle: 'ライブラリを開けません',
-  launchErrorMessage: 'データは変更も削除もされていません。Riff Atlasを終了し、端末の空き容量を確認してから開き直してください。',
+  launchErrorMessage: 'データは変更も削除もされていません。端末の空き容量を確認してから、もう一度お試しください。',
   goToProjects: 'プロジェクト一覧へ',
   openingProject: 'プロジェクトを開いています',
   projectErrorTitle: 'プロジェクトを開けません',

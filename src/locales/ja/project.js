@@ -6,7 +6,9 @@ export default {
   audioRecovered_other: 'クリップのない録音が{{count}}件見つかりました。「復元された録音」としてマップに追加しました。',
   recordsDamaged_other: '破損している{{count}}件の項目を非表示にしています。ほかの項目はそのまま使えます。',
   recoveryPostponed: '録音の確認ができませんでした。削除されたものはありません。次回の起動時にもう一度確認します。',
+  clipsNotCopied_other: '音声が見つからないか破損している{{count}}件のクリップは、複製に含めていません。',
   errors: {
+    audioExpired: 'この録音は「最近削除した項目」にもう残っていません。',
     notFound: 'このプロジェクトは端末にありません。',
     entityNotFound: 'この項目はすでにマップにありません。',
     invalidValue: '値が範囲外のため、変更していません。',

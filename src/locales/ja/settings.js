@@ -24,6 +24,8 @@ export default {
     emptyTitle: '項目はありません',
     kinds: { clip: '削除したクリップ', replacedAudio: '変更前の音声' },
     daysLeft_other: '残り{{count}}日',
+    playNamed: '{{name}}を再生',
+    stopNamed: '{{name}}を停止',
     restore: '復元',
     restoreNamed: '{{name}}を復元',
     restored: '「{{name}}」をマップに戻しました。',

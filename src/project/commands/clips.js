@@ -32,6 +32,12 @@ export const deleteClips = defineCommand((draft, { clipIds }) => {
   recordChainStart(draft)
 })
 
+/** Deletes those of `clips` that still exist with the same audio and lyrics, so that a collaborator's newer work stays. */
+export function deleteUnchangedClips (projectState, { clips, ...context }) {
+  const isUnchanged = (clip) => ['filePath', 'lyricsText'].every((field) => projectState.clips[clip.id]?.[field] === clip[field])
+  return deleteClips(projectState, { ...context, clipIds: clips.filter(isUnchanged).map((clip) => clip.id) })
+}
+
 function insertFollowingParts (draft, { clip, followingParts }) {
   const successorId = indexEdges(draft.state.edges).outgoingByClipId.get(clip.id)?.toClipId
   const { color, gainDb, effects } = clip

@@ -100,3 +100,31 @@ test('launching from riffatlas://record starts recording', async () => {
   await renderApp({ device: await createTestDevice({ state: { initialUrl: 'riffatlas://record' } }) })
   expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen()
 })
+
+test('the search is still there after a visit to a result', async () => {
+  await renderHomeWithSong()
+  fireEvent.changeText(await screen.findByLabelText('Search projects and clips'), 'verse')
+  await pressButton('Verse')
+  await pressButton('Back')
+  expect(await screen.findByLabelText('Search projects and clips')).toHaveDisplayValue('verse')
+})
+
+test('a clip in Recently Deleted plays and stops', async () => {
+  const { device, projectId, verse } = await createDeviceWithSong()
+  await device.services.library.commitChanges({ projectId, command: deleteClips, parameters: { clipIds: [verse.id] } })
+  const { services } = await renderApp({ device, path: paths.recentlyDeleted() })
+  await pressButton('Play Verse')
+  await screen.findByRole('button', { name: 'Stop Verse' })
+  expect(services.player.getTimeline().regions[0].filePath).toBe(verse.filePath)
+  await pressButton('Stop Verse')
+  expect(await screen.findByRole('button', { name: 'Play Verse' })).toBeOnTheScreen()
+})
+
+test('Try again opens the library after a launch that failed', async () => {
+  const device = await createTestDevice()
+  device.failAtCall({ matches: ({ methodName }) => methodName === 'getMany' })
+  await renderApp({ device })
+  await screen.findByText('Can\'t open your library')
+  await pressButton('Try again')
+  expect(await screen.findByText('No projects yet')).toBeOnTheScreen()
+})

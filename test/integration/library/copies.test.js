@@ -93,3 +93,38 @@ test('deleting a project removes its files and records', async () => {
   await deleteProject(device.services, { projectId })
   expect([device.listFiles(), await device.services.database.listKeys('project/')]).toEqual([[], []])
 })
+
+test('Undo in the target project does not take moved clips away', async () => {
+  const { device, projectId, clipIds, listClipNames } = await createLibraryFixture()
+  const targetProjectId = await seedProject(device.services)
+  await moveClipsToProject(device.services, { projectId, clipIds, targetProjectId })
+  await device.services.library.undo(targetProjectId)
+  expect(await listClipNames(targetProjectId)).toEqual(['A', 'B', 'C'])
+})
+
+test('a clip whose lyrics change during a move also stays in its project', async () => {
+  const { device, projectId, clipIds, commit, listClipNames } = await createLibraryFixture()
+  const targetProjectId = await seedProject(device.services)
+  const onProgress = () => commit(updateClip, { clipId: clipIds[0], fields: { lyricsText: 'A new line' } })
+  await moveClipsToProject(device.services, { projectId, clipIds, targetProjectId, onProgress })
+  expect(await listClipNames()).toEqual(['A'])
+})
+
+test('a duplicated project leaves out a clip whose file is missing, and says so', async () => {
+  const { device, projectId, clips, clipIds, commit, listClipNames } = await createLibraryFixture()
+  await commit(chainClipsInOrder, { clipIds })
+  await device.services.audioFiles.removeAudio(clips[1].filePath)
+  const copyId = await duplicateProject(device.services, { projectId })
+  expect(await listClipNames(copyId)).toEqual(['A', 'C'])
+  expect(device.services.store.getState().notices.current).toMatchObject({ messageKey: 'project.clipsNotCopied', values: { count: 1 } })
+})
+
+test('a store subscriber’s error does not remove the audio of a stored copy', async () => {
+  const { device, projectId, clipIds: [clipId], listAudioFiles } = await createLibraryFixture({ clipNames: ['A'] })
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
+  const unsubscribe = device.services.store.subscribe(() => { throw new Error('Injected subscriber failure') })
+  await duplicateClip(device.services, { projectId, clipId })
+  unsubscribe()
+  consoleError.mockRestore()
+  expect(listAudioFiles()).toHaveLength(2)
+})

@@ -132,3 +132,23 @@ test('data from a newer release stops the launch before any write', async () => 
   await expect(device.relaunch()).rejects.toMatchObject({ code: 'project.newerFormat' })
   expect(device.calls.map(({ methodName }) => methodName)).toEqual(['getMany'])
 })
+
+test('more records than one SQL statement can name are read and removed', async () => {
+  const { database } = await (await createTestDevice()).launch()
+  const keys = Array.from({ length: 2500 }, (_, index) => `entry/${index}`)
+  await database.setRecords(Object.fromEntries(keys.map((key, index) => [key, index])))
+  expect((await database.getRecords(keys))['entry/2499']).toBe(2499)
+  await database.removeRecords(keys)
+  expect(await database.listKeys('entry/')).toEqual([])
+})
+
+test.each([
+  ['an empty project directory', 'projects/00000000-0000-4000-8000-000000000000/a.peaks'],
+  ['a directory that is not named by an id', 'projects/lost+found/a.wav']
+])('%s does not become a project', async (description, path) => {
+  const { device } = await createLibraryFixture()
+  await device.platform.files.makeParentDirectory(path)
+  await device.platform.files.writeText({ path, text: '' })
+  const { library } = await device.relaunch()
+  expect((await library.loadSummaries()).map(({ name }) => name)).toEqual(['Song'])
+})

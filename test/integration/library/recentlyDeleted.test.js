@@ -1,6 +1,6 @@
 import { copyClip } from '#src/actions/clips.js'
 import { measureStorage } from '#src/actions/projectFiles.js'
-import { removeDeletedAudio, removeExpiredAudio, restoreDeletedAudio } from '#src/actions/recentlyDeleted.js'
+import { playDeletedAudio, removeDeletedAudio, removeExpiredAudio, restoreDeletedAudio } from '#src/actions/recentlyDeleted.js'
 import { deleteClips } from '#src/project/commands/clips.js'
 import { listRestorableRecords } from '#src/project/deletedAudio.js'
 import { createLibraryFixture } from './libraryFixture.js'
@@ -75,4 +75,36 @@ test('audio that an undo brought back does not expire', async () => {
 test('a project’s storage includes its deleted audio', async () => {
   const { device } = await createFixtureWithDeletedClip()
   expect((await measureStorage(device.services)).projects[0].byteCount).toBe(9688)
+})
+
+test('restoring an earlier version twice at once makes one clip', async () => {
+  const fixture = await createLibraryFixture({ clipNames: ['A'] })
+  await fixture.replaceAudio(fixture.clipIds[0])
+  const [record] = await listRecords(fixture)
+  await Promise.all([restoreDeletedAudio(fixture.device.services, record), restoreDeletedAudio(fixture.device.services, record)])
+  expect(await fixture.listClipNames()).toEqual(['A', 'A (earlier)'])
+})
+
+test('audio that was removed meanwhile is not restored', async () => {
+  const fixture = await createLibraryFixture({ clipNames: ['A'] })
+  await fixture.replaceAudio(fixture.clipIds[0])
+  const [record] = await listRecords(fixture)
+  await removeDeletedAudio(fixture.device.services, { entities: [record.entity] })
+  await expect(restoreDeletedAudio(fixture.device.services, record)).rejects.toMatchObject({ code: 'project.audioExpired' })
+})
+
+test('an earlier version that was restored and deleted again is listed once', async () => {
+  const fixture = await createLibraryFixture({ clipNames: ['A'] })
+  await fixture.replaceAudio(fixture.clipIds[0])
+  const clipId = await restoreDeletedAudio(fixture.device.services, (await listRecords(fixture))[0])
+  await fixture.commit(deleteClips, { clipIds: [clipId] })
+  expect(await listRecords(fixture)).toHaveLength(1)
+})
+
+test('removing the audio that is playing frees its file', async () => {
+  const fixture = await createFixtureWithDeletedClip()
+  const [{ entity }] = await listRecords(fixture)
+  await playDeletedAudio(fixture.device.services, { entity })
+  await removeDeletedAudio(fixture.device.services, { entities: [entity] })
+  expect(fixture.listAudioFiles()).toEqual([fixture.clips[1].filePath])
 })
