@@ -54,7 +54,7 @@ function requireExpectedDuration ({ durationMs, expectedDurationMs }) {
 async function transcodeAndCopy (services, { path, description, byteCount, onProgress, signal }) {
   const { platform } = services
   const [onTranscodeProgress, onCopyProgress] = splitProgress(onProgress, [1, 2])
-  if (description.headerCorrection) await platform.files.writeBytes({ path, ...description.headerCorrection })
+  for (const correction of description.headerCorrections ?? []) await platform.files.writeBytes({ path, ...correction })
   const decodedPath = await transcodeToWav(services, { path, expectedByteCount: byteCount, onProgress: onTranscodeProgress, signal })
   try {
     await platform.files.remove(path)

@@ -14,9 +14,9 @@ const MAX_TAG_COUNT = 8
 // MP3 has the same sync word, with a layer other than 0.
 const isAdtsHeader = (bytes, offset) => bytes[offset] === 0xFF && (bytes[offset + 1] & 0xF6) === 0xF0 && (bytes[offset + 2] >> 2 & 15) < SAMPLE_RATES.length
 
-/** Resolves with the position of the first frame after any ID3v2 tags, or null if the file is not ADTS. */
-export async function findAdtsStart (source) {
-  let position = 0
+/** Resolves with the position of the frame that follows any ID3v2 tags at `startPosition`, or null if none does. */
+export async function findAdtsFrame (source, startPosition) {
+  let position = startPosition
   for (let tagIndex = 0; tagIndex <= MAX_TAG_COUNT; tagIndex++) {
     const bytes = await source.read(position, ID3_HEADER_BYTE_COUNT)
     if (readTag(bytes, 0, 3) !== 'ID3') return bytes.length >= HEADER_BYTE_COUNT && isAdtsHeader(bytes, 0) ? position : null
@@ -32,23 +32,21 @@ function measureFrames (bytes) {
   let offset = 0
   while (offset + HEADER_BYTE_COUNT <= bytes.length) {
     const frameByteCount = (bytes[offset + 3] & 3) << 11 | bytes[offset + 4] << 3 | bytes[offset + 5] >> 5
-    if (!isAdtsHeader(bytes, offset) || frameByteCount < HEADER_BYTE_COUNT) return { durationMs, offset, isEnd: true }
+    if (!isAdtsHeader(bytes, offset) || frameByteCount < HEADER_BYTE_COUNT) break
     durationMs += ((bytes[offset + 6] & 3) + 1) * FRAMES_PER_BLOCK * 1000 / SAMPLE_RATES[bytes[offset + 2] >> 2 & 15]
     offset += frameByteCount
   }
-  return { durationMs, offset, isEnd: bytes.length < CHUNK_BYTE_COUNT }
+  return { durationMs, offset }
 }
 
-/** The scan ends at the import limit, or at the first bytes that are not a frame, such as a trailing tag. */
+/** The scan ends at the import limit, or at bytes that are neither a frame nor an ID3v2 tag. A recorded stream has a tag before each segment. */
 export async function probeAdts (source, startPosition) {
   let durationMs = 0
   let position = startPosition
-  let isEnd = false
-  while (!isEnd && durationMs <= MAX_IMPORT_DURATION_MS) {
+  while (position !== null && durationMs <= MAX_IMPORT_DURATION_MS) {
     const frames = measureFrames(await source.read(position, CHUNK_BYTE_COUNT))
     durationMs += frames.durationMs
-    position += frames.offset
-    isEnd = frames.isEnd
+    position = frames.offset > 0 ? await findAdtsFrame(source, position + frames.offset) : null
   }
   if (durationMs === 0) throw createDamagedError(`The ADTS frame at position ${startPosition} has an invalid length`)
   // The header of HE-AAC v2 declares one channel for a stream that decodes to two.

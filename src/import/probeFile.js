@@ -1,7 +1,7 @@
 // Identifies a file by its content, and refuses it before any decoding if it cannot be imported.
 
 import { createEmptyError, createUnsupportedError, requireImportableAudio } from './importErrors.js'
-import { findAdtsStart, probeAdts } from './probeAdts.js'
+import { findAdtsFrame, probeAdts } from './probeAdts.js'
 import { isMp4File, probeMp4 } from './probeMp4.js'
 import { probeWav } from './probeWav.js'
 import { isWaveFile } from './riffChunks.js'
@@ -13,7 +13,7 @@ async function describeFile (source) {
   const signature = await source.read(0, SIGNATURE_BYTE_COUNT)
   if (isWaveFile(signature)) return probeWav(source)
   if (isMp4File(signature)) return probeMp4(source)
-  const adtsPosition = await findAdtsStart(source)
+  const adtsPosition = await findAdtsFrame(source, 0)
   if (adtsPosition === null) throw createUnsupportedError('The file is not WAVE, ADTS or ISO base media')
   return probeAdts(source, adtsPosition)
 }

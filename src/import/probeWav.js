@@ -46,17 +46,23 @@ function getFramesPerBlock ({ formatTag, channels, blockByteCount, bitsPerSample
 
 // FFmpeg takes the valid bits for the sample size, and so misreads 24 bits in a 32-bit container.
 // The unused bits are the low ones, so declaring them valid gives the same values.
-function getHeaderCorrection ({ isExtensible, extensionValue, bitsPerSample }, formatChunk) {
+function getValidBitsCorrection ({ isExtensible, extensionValue, bitsPerSample }, formatChunk) {
   if (!isExtensible || extensionValue === bitsPerSample) return null
   return { position: formatChunk.position + EXTENSION_OFFSET, bytes: Uint8Array.of(bitsPerSample, 0) }
 }
 
+// FFmpeg reads nothing from an RF64 file whose size was never written.
+function getLargeSizeCorrection (largeSizeField, dataByteCount) {
+  if (largeSizeField?.value !== 0) return null
+  return { position: largeSizeField.position, bytes: Uint32Array.of(dataByteCount % 2 ** 32, Math.floor(dataByteCount / 2 ** 32)) }
+}
+
 /**
  * `pcmRange` locates samples that are in the app's own format already, and is otherwise null.
- * `headerCorrection`, if not null, must be written to the file before FFmpeg reads it.
+ * `headerCorrections` must be written to the file before FFmpeg reads it.
  */
 export async function probeWav (source) {
-  const { formatChunk, dataChunk } = await findWaveChunks(source)
+  const { formatChunk, dataChunk, largeSizeField } = await findWaveChunks(source)
   const format = parseFormat(formatChunk.bytes)
   const { formatTag, channels, sampleRate, blockByteCount, bitsPerSample } = format
   const framesPerBlock = getFramesPerBlock(format)
@@ -76,6 +82,6 @@ export async function probeWav (source) {
     channels,
     durationMs: getDurationMs(dataByteCount),
     pcmRange: isAppFormat ? { position: dataChunk.position, frameCount: Math.floor(dataByteCount / blockByteCount) } : null,
-    headerCorrection: getHeaderCorrection(format, formatChunk)
+    headerCorrections: [getValidBitsCorrection(format, formatChunk), getLargeSizeCorrection(largeSizeField, dataByteCount)].filter(Boolean)
   }
 }

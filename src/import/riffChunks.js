@@ -20,10 +20,11 @@ async function readChunkHeader (source, position) {
 }
 
 async function readLargeDataSize (source, ds64Chunk) {
-  const bytes = await source.read(ds64Chunk.position + 8, 8)
+  const position = ds64Chunk.position + 8
+  const bytes = await source.read(position, 8)
   if (bytes.length < 8) throw createDamagedError('The ds64 chunk is truncated')
   const view = createDataView(bytes)
-  return view.getUint32(0, true) + view.getUint32(4, true) * 2 ** 32
+  return { position, value: view.getUint32(0, true) + view.getUint32(4, true) * 2 ** 32 }
 }
 
 // A size of 0 is either an empty chunk before other chunks, or a header that its recorder never completed.
@@ -36,17 +37,20 @@ async function getDataByteCount (source, { position, byteCount }) {
   return isEmpty ? 0 : remainingByteCount
 }
 
-/** Resolves with `{ formatChunk: { position, bytes }, dataChunk: { position, byteCount } }`. A truncated file has less data than `byteCount`. */
+/**
+ * Resolves with `formatChunk: { position, bytes }`, `dataChunk: { position, byteCount }` and, for RF64,
+ * `largeSizeField: { position, value }`. A truncated file has less data than `byteCount`.
+ */
 export async function findWaveChunks (source) {
-  let formatChunk, dataChunk, largeDataByteCount
+  let formatChunk, dataChunk, largeSizeField
   let position = FILE_HEADER_BYTE_COUNT
   for (let chunkIndex = 0; chunkIndex < MAX_CHUNK_COUNT; chunkIndex++) {
     const chunk = await readChunkHeader(source, position)
     if (chunk === null) break
-    if (chunk.id === 'ds64') largeDataByteCount = await readLargeDataSize(source, chunk)
+    if (chunk.id === 'ds64') largeSizeField = await readLargeDataSize(source, chunk)
     if (chunk.id === 'fmt ') formatChunk = { position: chunk.position, bytes: await source.read(chunk.position, Math.min(chunk.byteCount, MAX_FORMAT_BYTE_COUNT)) }
-    if (chunk.id === 'data') dataChunk = { position: chunk.position, byteCount: await getDataByteCount(source, { ...chunk, byteCount: largeDataByteCount ?? chunk.byteCount }) }
-    if (formatChunk && dataChunk) return { formatChunk, dataChunk }
+    if (chunk.id === 'data') dataChunk = { position: chunk.position, byteCount: await getDataByteCount(source, { ...chunk, byteCount: largeSizeField?.value ?? chunk.byteCount }) }
+    if (formatChunk && dataChunk) return { formatChunk, dataChunk, largeSizeField }
     position = chunk.position + chunk.byteCount + chunk.byteCount % 2
   }
   throw createDamagedError(`The file has no ${formatChunk ? 'data' : 'fmt'} chunk`)

@@ -14,6 +14,12 @@ const build = (bytes) => (app) => writeFixture(app, 'built.wav', bytes)
 const alter = (createFile, alterBytes) => (app) => writeFixture(app, 'altered', alterBytes(readFileSync(createFile(app))))
 const keepFirstHalf = (bytes) => bytes.subarray(0, bytes.length / 2)
 
+// The first edit's duration is in milliseconds.
+function trimToOneSecond (bytes) {
+  bytes.writeUInt32BE(1000, bytes.indexOf('elst') + 12)
+  return bytes
+}
+
 async function importTone (createFile, state) {
   const app = await createImportApp(state)
   const { clips: [clip], failures } = await importPaths(app, [createFile(app)])
@@ -36,9 +42,11 @@ test.each([
   ['WAV with odd-sized chunks around its data', 'wav', build(createWave([createChunk('JUNK', Buffer.alloc(7)), createFormatChunk(), createChunk('data', TONE), createChunk('iXML', Buffer.alloc(30001, 'x'))]))],
   ['WAV with a streaming header', 'wav', build(createWave([createFormatChunk(), createChunk('data', TONE, 0xFFFFFFFF)]))],
   ['WAV whose recorder never wrote the size', 'wav', build(createWave([createFormatChunk(), createChunk('data', TONE, 0)]))],
+  ['RF64 whose recorder never wrote the size', 'wav', build(createWave([createChunk('ds64', Buffer.alloc(28)), createFormatChunk(), createChunk('data', TONE, 0xFFFFFFFF)], 'RF64'))],
   ['AAC in ADTS', 'aac', encode('a.aac')],
   ['ADTS between ID3 tags', 'aac', alter(encode('a.aac'), (bytes) => Buffer.concat([ID3_TAG, bytes, Buffer.from('TAG'), Buffer.alloc(125)]))],
   ['M4A', 'mp4', encode('a.m4a')],
+  ['M4A whose edit list trims its end', 'mp4', alter(encode('a.m4a', '', createToneInput(3)), trimToOneSecond)],
   ['ALAC', 'mp4', encode('a.m4a', '-c:a alac -movflags faststart')],
   ['fragmented M4A', 'mp4', encode('a.m4a', '-movflags empty_moov -frag_duration 200000')],
   ['MP4 whose video outlasts its audio', 'mp4', encode('a.mp4', '-c:v mpeg4', [...VIDEO_INPUT, ...createToneInput()])],
@@ -70,6 +78,14 @@ test('48 kHz 16-bit samples are imported bit for bit, without FFmpeg', async () 
 
   expect(Buffer.from((await readChannels(app, clip))[0].buffer).equals(bytes)).toBe(true)
   expect(app.device.calls.filter(({ moduleName }) => moduleName === 'videoTrim')).toEqual([])
+})
+
+test('a recorded ADTS stream with a tag before each segment is imported whole', async () => {
+  const app = await createImportApp()
+
+  const { clips } = await importPaths(app, [alter(encode('a.aac'), (bytes) => Buffer.concat([ID3_TAG, bytes, ID3_TAG, bytes, ID3_TAG, bytes]))(app)])
+
+  expect(clips.map(({ durationMs }) => Math.floor(durationMs / 1000))).toEqual([3])
 })
 
 const createLongAdts = (bytes) => Buffer.concat(Array(61).fill(bytes))
