@@ -4,9 +4,12 @@ import { initializeApp } from 'firebase-admin/app'
 import { getAuth } from 'firebase-admin/auth'
 import { getFirestore } from 'firebase-admin/firestore'
 import { defineSecret, defineString } from 'firebase-functions/params'
+import { GoogleAuth } from 'google-auth-library'
 import { createTransport } from 'nodemailer'
 import { createFunctions } from './src/createFunctions.js'
 import { getCallerAddress } from './src/getCallerAddress.js'
+import { createAppleVerifier } from './src/purchases/createAppleVerifier.js'
+import { GOOGLE_PLAY_SCOPE, createGoogleVerifier } from './src/purchases/createGoogleVerifier.js'
 import { createObjectStorage } from './src/sync/createObjectStorage.js'
 import { readStoredAudio } from './src/sync/mediaDocuments.js'
 
@@ -15,14 +18,34 @@ const parameters = {
   inviteBaseUrl: defineString('INVITE_BASE_URL', { description: 'Public URL of the invite function, ending in /invite' }),
   mediaEndpoint: defineString('MEDIA_ENDPOINT', { description: 'URL of the S3-compatible server' }),
   mediaBucket: defineString('MEDIA_BUCKET'),
-  mediaRegion: defineString('MEDIA_REGION')
+  mediaRegion: defineString('MEDIA_REGION'),
+  appleBundleId: defineString('APPLE_BUNDLE_ID', { default: 'app.riffatlas' }),
+  appleIssuerId: defineString('APPLE_ISSUER_ID', { description: 'Issuer ID of the In-App Purchase key' }),
+  appleKeyId: defineString('APPLE_KEY_ID', { description: 'Key ID of the In-App Purchase key' }),
+  appleRootCertificates: defineString('APPLE_ROOT_CERTIFICATES', { description: 'Trusted Apple roots: base64 DER, separated by commas' }),
+  googlePackageName: defineString('PLAY_PACKAGE_NAME', { default: 'app.riffatlas' })
 }
 
 const secrets = {
   hashKey: defineSecret('HASH_KEY'),
   smtpUrl: defineSecret('SMTP_URL'),
   mediaAccessKeyId: defineSecret('MEDIA_ACCESS_KEY_ID'),
-  mediaSecretAccessKey: defineSecret('MEDIA_SECRET_ACCESS_KEY')
+  mediaSecretAccessKey: defineSecret('MEDIA_SECRET_ACCESS_KEY'),
+  applePrivateKey: defineSecret('APPLE_PRIVATE_KEY')
+}
+
+function createReceiptVerifiers () {
+  const googleAuth = new GoogleAuth({ scopes: [GOOGLE_PLAY_SCOPE] })
+  return {
+    ios: createAppleVerifier({
+      bundleId: parameters.appleBundleId.value(),
+      issuerId: parameters.appleIssuerId.value(),
+      keyId: parameters.appleKeyId.value(),
+      privateKey: secrets.applePrivateKey.value(),
+      rootCertificates: parameters.appleRootCertificates.value()
+    }),
+    android: createGoogleVerifier({ packageName: parameters.googlePackageName.value(), getAccessToken: () => googleAuth.getAccessToken() })
+  }
 }
 
 function createDependencies () {
@@ -45,6 +68,7 @@ function createDependencies () {
     mailer: createTransport(secrets.smtpUrl.value()),
     objectStorage: createObjectStorage(config.media),
     readStoredAudio,
+    receiptVerifiers: createReceiptVerifiers(),
     config,
     now: Date.now
   }

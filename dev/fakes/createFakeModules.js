@@ -8,6 +8,7 @@ import {
 import { createFakeDocumentPicker } from './fakeDocumentPicker.js'
 import { createFakeFileSystem } from './fakeFileSystem.js'
 import { createFakeFirebase } from './fakeFirebase.js'
+import { createFakeIap } from './fakeIap.js'
 import { createFakePermissions } from './fakePermissions.js'
 import { createFakeAppState, createFakeBackHandler, createFakeLinking } from './fakeReactNativeModules.js'
 import { createFakeShare } from './fakeShare.js'
@@ -32,6 +33,7 @@ export function createFakeModules ({ deviceState, host, hostModules }) {
     loadFileSystem: createLoader(createFakeFileSystem),
     loadFirebase: createLoader(createFakeFirebase),
     loadHapticFeedback: createLoader(createFakeHapticFeedback),
+    loadIap: createLoader(createFakeIap),
     loadKeepAwake: createLoader(createFakeKeepAwake),
     loadLinking: createLoader(createFakeLinking),
     loadLocalize: createLoader(createFakeLocalize),

@@ -20,6 +20,8 @@ const DEFAULT_VALUES = {
   billingResult: 'owned',
   // The add-ons that the app store account has bought.
   restorableProductIds: [],
+  // The store account's purchases, as the fake react-native-iap keeps them.
+  iapPurchases: [],
   initialUrl: null,
 
   // Written by the fakes.

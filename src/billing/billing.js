@@ -14,8 +14,16 @@ export function createBilling ({ platform: { os, appStore, network }, backend, c
   const finishedTransactionIds = new Set()
   // Owned products that the store no longer lists, and that the server has been asked about in this process.
   const recheckedProductIds = new Set()
+  const verificationsByReceipt = new Map()
 
-  const verifyReceipt = (productId, receipt) => backend.call('verifyPurchase', { os, productId, receipt }, { requiresSignIn: false })
+  // A purchase reaches `buy` and a refresh together, and they share one request.
+  function verifyReceipt (productId, receipt) {
+    if (!verificationsByReceipt.has(receipt)) {
+      const verification = backend.call('verifyPurchase', { os, productId, receipt }, { requiresSignIn: false })
+      verificationsByReceipt.set(receipt, verification.finally(() => verificationsByReceipt.delete(receipt)))
+    }
+    return verificationsByReceipt.get(receipt)
+  }
 
   // Nobody may pay for a purchase that cannot be confirmed.
   async function requireConnection () {
@@ -62,11 +70,9 @@ export function createBilling ({ platform: { os, appStore, network }, backend, c
       ? { productId, receipt: receiptRef, state: pendingReason === 'payment' ? 'pending' : 'purchased' }
       : null
     const transaction = unfinishedTransactions.get(productId) ?? storedTransaction
-    if (transaction && transaction.state !== 'revoked') {
-      return confirmTransaction(transaction).catch(() => ({ productId, status: 'none', receiptRef: null, isRefused: true }))
-    }
-    const hasEnded = status === 'pending' && (transaction || clock.now() - updatedAt >= DEFERRED_PAYMENT_TIMEOUT_MS)
-    return hasEnded ? { productId, status: 'none', receiptRef: null } : null
+    const lockedPurchase = { productId, status: 'none', receiptRef: null }
+    if (transaction) return confirmTransaction(transaction).catch(() => lockedPurchase)
+    return status === 'pending' && clock.now() - updatedAt >= DEFERRED_PAYMENT_TIMEOUT_MS ? lockedPurchase : null
   }
 
   async function refresh (storedPurchases) {
@@ -114,22 +120,20 @@ export function createBilling ({ platform: { os, appStore, network }, backend, c
     /** Resolves with the purchases that the store or the server knows something about. It never prompts. */
     refresh,
 
-    /** To be called once `purchase` is stored. A refused transaction stays open, so that Google Play refunds it. */
-    async finish ({ productId, status, isRefused }) {
+    /** To be called once `purchase` is stored. A transaction that is not confirmed stays open, so that Google Play refunds it. */
+    async finish ({ productId, status }) {
       const transaction = unfinishedTransactions.get(productId)
-      if (!transaction || isRefused) return
-      const { transactionId, state, isAcknowledged } = transaction
-      const needsFinishing = status === 'owned' ? !isAcknowledged && !finishedTransactionIds.has(transactionId) : state === 'revoked'
-      if (needsFinishing) {
-        await appStore.finishTransaction(transaction)
-        finishedTransactionIds.add(transactionId)
-      }
-      if (unfinishedTransactions.get(productId) === transaction) unfinishedTransactions.delete(productId)
+      unfinishedTransactions.delete(productId)
+      if (status !== 'owned' || !transaction || transaction.isAcknowledged || finishedTransactionIds.has(transaction.transactionId)) return
+      await appStore.finishTransaction(transaction)
+      finishedTransactionIds.add(transaction.transactionId)
     },
 
     /** Calls `listener` whenever a refresh is due. */
     subscribe: (listener) => appStore.subscribe((transaction) => {
-      unfinishedTransactions.set(transaction.productId, transaction)
+      // A refund also shows as absence from the list, so its transaction can be finished at once. Otherwise it is delivered again.
+      if (transaction.state === 'revoked') appStore.finishTransaction(transaction).catch(() => {})
+      else unfinishedTransactions.set(transaction.productId, transaction)
       recheckedProductIds.delete(transaction.productId)
       listener()
     })

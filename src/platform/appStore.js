@@ -36,7 +36,8 @@ export function createAppStore ({ loadIap }) {
   const events = mitt()
   let isListening = false
 
-  // initConnection does nothing while connected. The listeners come first, because connecting delivers unfinished transactions.
+  // initConnection is repeatable, and reconnects after a lost connection.
+  // The listeners come first, because connecting delivers unfinished transactions.
   async function callConnected (call) {
     const iap = loadIap()
     if (!isListening) {

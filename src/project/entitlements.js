@@ -4,7 +4,8 @@ import { MAX_LAYER_COUNT } from '@riffatlas/functions/shared/entities.js'
 
 import { AppError } from '#src/errors.js'
 
-export const PRODUCT_IDS = ['effects', 'chain_export', 'unlimited_layers']
+export { PRODUCT_IDS } from '@riffatlas/functions/shared/products.js'
+
 export const FREE_LAYER_COUNT = 3
 
 export const hasEntitlement = (purchases, productId) => purchases[productId]?.status === 'owned'
