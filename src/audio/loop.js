@@ -16,10 +16,9 @@ export function wrapLoopFrame (timeline, unrolledFrame) {
   return unrolledFrame < startFrame ? unrolledFrame : startFrame + (unrolledFrame - startFrame) % getLoopPeriod(timeline)
 }
 
-// A region that continues past the loop point, such as a long layer, gets no fade and overlaps the next iteration.
+// A region that continues past the loop point, such as a long layer, overlaps the next iteration and fades at its own end.
 function addLoopFades ({ region, loop, isFirstIteration }) {
   const frameCount = loop.crossfadeFrameCount
-  const fadeOutStartFrame = loop.endFrame - frameCount
   const endFrame = getRegionEndFrame(region)
   const createFade = (create, frame) =>
     create({ startFrame: region.sourceStartFrame + frame - region.startFrame, frameCount, curve: 'equalPower' })
@@ -28,7 +27,7 @@ function addLoopFades ({ region, loop, isFirstIteration }) {
   if (!isFirstIteration && region.startFrame >= loop.startFrame && region.startFrame < loop.startFrame + frameCount) {
     ramps.push(createFade(createFadeIn, loop.startFrame))
   }
-  if (endFrame > fadeOutStartFrame && endFrame <= loop.endFrame) ramps.push(createFade(createFadeOut, fadeOutStartFrame))
+  if (endFrame > loop.endFrame - frameCount) ramps.push(createFade(createFadeOut, Math.max(endFrame, loop.endFrame) - frameCount))
   return { ...region, ramps }
 }
 

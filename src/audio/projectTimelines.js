@@ -1,11 +1,15 @@
 // Builds the timelines of a clip, a chain and a layer group. A track's id is its clip's id.
 // Clips whose audio is unavailable are left out and listed in skippedClipIds.
 
+import { getBarFrameCount, getBeatFrameCount } from '#src/editor/barGrid.js'
 import { getChainClipIds, getChainClipIdsContaining } from '#src/project/chain.js'
 import { findLayerGroup, getLayers } from '#src/project/layerGroups.js'
 import { msToFrames } from './constants.js'
 import { createFadeIn, createFadeOut } from './ramps.js'
-import { createTimeline, createTrack, shiftRegion } from './timeline.js'
+import { createTimeline, createTrack, getRegionEndFrame, shiftRegion } from './timeline.js'
+
+// A sixteenth note: more than a latency nudge or a changed crossfade, and less than an intended extra beat.
+const BAR_TOLERANCE_BEAT_COUNT = 1 / 4
 
 export const isAudioAvailable = ({ clip, unavailableFilePaths }) => Boolean(clip.filePath) && !unavailableFilePaths[clip.filePath]
 
@@ -28,14 +32,30 @@ function createLayerTrack ({ clip, layer, isSilenced = layer.isMuted }) {
 const getCrossfadeFrameCount = ({ crossfadeMs, fromClip, toClip }) =>
   Math.min(msToFrames(crossfadeMs), Math.floor(Math.min(fromClip.frameCount, toClip.frameCount) / 2))
 
+// The loop of a clip or a layer group starts at its first audio, because trimming every layer leaves silence before it.
+// A period that is close to whole bars of the tempo becomes exactly those bars.
+function getLoopOptions ({ regions, tempo, crossfadeMs }) {
+  if (regions.length === 0) return {}
+  const loopCrossfadeFrameCount = msToFrames(crossfadeMs)
+  const startFrame = Math.min(...regions.map((region) => region.startFrame))
+  let endFrame = Math.max(...regions.map(getRegionEndFrame))
+  if (tempo) {
+    const barCount = Math.max(1, Math.round((endFrame - loopCrossfadeFrameCount - startFrame) / getBarFrameCount(tempo)))
+    const barEndFrame = startFrame + Math.round(barCount * getBarFrameCount(tempo)) + loopCrossfadeFrameCount
+    if (Math.abs(barEndFrame - endFrame) <= BAR_TOLERANCE_BEAT_COUNT * getBeatFrameCount(tempo)) endFrame = barEndFrame
+  }
+  return { loopRange: { startFrame, endFrame }, loopCrossfadeFrameCount }
+}
+
 export function createClipTimeline ({ clip, crossfadeMs = 0, unavailableFilePaths = {} }) {
   const isAvailable = isAudioAvailable({ clip, unavailableFilePaths })
+  const regions = isAvailable ? [createClipRegion({ clip, startFrame: 0 })] : []
   const timeline = createTimeline({
-    regions: isAvailable ? [createClipRegion({ clip, startFrame: 0 })] : [],
+    regions,
     tracks: { [clip.id]: createTrack(clip) },
     segments: isAvailable ? [{ clipId: clip.id, repeatIndex: 0, chainIndex: 0, startFrame: 0, endFrame: clip.frameCount }] : [],
     hasHeadroom: true,
-    loopCrossfadeFrameCount: msToFrames(crossfadeMs)
+    ...getLoopOptions({ regions, tempo: clip.tempo, crossfadeMs })
   })
   return { ...timeline, skippedClipIds: isAvailable ? [] : [clip.id] }
 }
@@ -55,7 +75,8 @@ export function createLayerTimeline ({ projectState, groupId, crossfadeMs = 0, s
       skippedClipIds.push(clip.id)
     }
   }
-  const timeline = createTimeline({ regions, tracks, hasHeadroom: true, loopCrossfadeFrameCount: msToFrames(crossfadeMs) })
+  const tempo = regions.map(({ trackId }) => projectState.clips[trackId].tempo).find(Boolean)
+  const timeline = createTimeline({ regions, tracks, hasHeadroom: true, ...getLoopOptions({ regions, tempo, crossfadeMs }) })
   return { ...timeline, skippedClipIds }
 }
 

@@ -106,7 +106,7 @@ export function findSegmentIndex ({ segments }, frame) {
 // Returns the position in nextTimeline of the audio at frame in timeline. Where that clip is gone, it returns
 // the start of the first later clip that remains, or null when none does.
 export function mapPosition ({ timeline, nextTimeline, frame }) {
-  if (timeline.segments.length === 0) return frame < nextTimeline.frameCount ? frame : null
+  if (timeline.segments.length === 0) return frame < getRenderedFrameCount(nextTimeline) ? frame : null
 
   const getSegmentKey = ({ clipId, repeatIndex }) => `${clipId}/${repeatIndex}`
   const nextSegmentsByKey = new Map(nextTimeline.segments.map((segment) => [getSegmentKey(segment), segment]))

@@ -23,18 +23,22 @@ export function createAudioOutput ({ loadAudioApi }) {
   }
 
   // The context runs while any lease is held and is suspended afterwards, which releases the audio hardware.
-  async function acquireContext () {
-    liveContext ??= new (loadAudioApi().AudioContext)({ sampleRate: SAMPLE_RATE })
+  // This adds a lease on a context that is already running, and returns its release function.
+  function retainContext () {
     let isReleased = false
-    function release () {
+    leaseCount += 1
+    return function release () {
       if (isReleased) return
       isReleased = true
       leaseCount -= 1
       // A context that fails to suspend keeps rendering silence, and the next lease uses it as it is.
       if (leaseCount === 0) applyContextState().catch(() => {})
     }
+  }
 
-    leaseCount += 1
+  async function acquireContext () {
+    liveContext ??= new (loadAudioApi().AudioContext)({ sampleRate: SAMPLE_RATE })
+    const release = retainContext()
     try {
       await applyContextState()
     } catch (error) {
@@ -109,12 +113,22 @@ export function createAudioOutput ({ loadAudioApi }) {
 
   const createPanner = ({ context, pan }) => new (loadAudioApi().StereoPannerNode)(context, { pan })
 
-  function createConvolver ({ context, channelData }) {
+  function startConvolver ({ context, channelData, destination }) {
     const convolver = context.createConvolver()
     // The engine reads normalize when the buffer is assigned.
     convolver.normalize = false
     convolver.buffer = createBuffer({ context, channelData })
-    return convolver
+    convolver.connect(destination)
+    const silence = startSilence({ context, destination: convolver })
+
+    // The engine frees a convolver and its threads only after it has pulled the tail that follows the last input.
+    // A disconnected one is never pulled, so it stays connected through a muted gain.
+    function stop () {
+      silence.stop()
+      convolver.disconnect()
+      convolver.connect(createGain({ context, gain: 0 })).connect(context.destination)
+    }
+    return { input: convolver, stop }
   }
 
   function rampParameter ({ parameter, fromValue, toValue, startFrame, frameCount }) {
@@ -128,6 +142,7 @@ export function createAudioOutput ({ loadAudioApi }) {
 
   return {
     acquireContext,
+    retainContext,
     createOfflineContext,
     getCurrentFrame,
     decodePcm,
@@ -138,7 +153,7 @@ export function createAudioOutput ({ loadAudioApi }) {
     createGain,
     createFilter,
     createPanner,
-    createConvolver,
+    startConvolver,
     rampParameter,
     smoothParameter
   }

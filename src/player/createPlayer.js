@@ -7,17 +7,19 @@
 import mitt from 'mitt'
 import { msToFrames } from '#src/audio/constants.js'
 import { mapPosition } from '#src/audio/timeline.js'
+import { createLiveReverb } from './liveReverb.js'
 import { startPlaybackStream } from './playbackStream.js'
 import { getTrackGraphKey } from './trackGraph.js'
 
 // The time that a replacement stream has to load its first window while the previous stream keeps playing.
 const HANDOVER_LEAD_FRAME_COUNT = msToFrames(120)
 
-const getStructureKey = ({ regions, tracks, frameCount, loop }) =>
-  JSON.stringify([regions, frameCount, loop, Object.values(tracks).map(getTrackGraphKey)])
+const getStructureKey = ({ regions, tracks, frameCount, tailFrameCount, loop }) =>
+  JSON.stringify([regions, frameCount, tailFrameCount, loop, Object.values(tracks).map(getTrackGraphKey)])
 
 export function createPlayer ({ platform: { audioOutput }, audioFiles, library }) {
   const emitter = mitt()
+  const liveReverb = createLiveReverb({ audioOutput })
   let timeline = null
   let isLooping = false
   let pausedFrame = 0
@@ -47,6 +49,7 @@ export function createPlayer ({ platform: { audioOutput }, audioFiles, library }
   function stop () {
     if (timeline === null) return
     stopStreams()
+    liveReverb.stop()
     timeline = null
     pausedFrame = 0
     emitter.emit('change')
@@ -76,6 +79,7 @@ export function createPlayer ({ platform: { audioOutput }, audioFiles, library }
     const nextStream = startPlaybackStream({
       audioOutput,
       audioFiles,
+      liveReverb,
       timeline,
       isLooping,
       hasFadeIn: options.startFrame > 0 || handover !== null,
@@ -111,6 +115,7 @@ export function createPlayer ({ platform: { audioOutput }, audioFiles, library }
     if (stream === null) return
     pausedFrame = getPositionFrame()
     stopStreams()
+    liveReverb.stop()
     emitter.emit('change')
   }
 

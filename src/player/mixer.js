@@ -1,22 +1,11 @@
 // The graph between a timeline's chunks and a destination, identical in playback and offline rendering.
-// It creates a track's nodes at that track's first chunk, and one reverb that all tracks share.
+// It creates a track's nodes at that track's first chunk, and calls getReverbInput only for a track with reverb.
 
-import { getRoomImpulse } from '#src/audio/roomImpulse.js'
 import { createTrackGraph } from './trackGraph.js'
 
-export function createMixer ({ audioOutput, context, destination, timeline }) {
+export function createMixer ({ audioOutput, context, destination, getReverbInput, timeline }) {
   const graphsByTrackId = new Map()
   let { tracks, masterGain } = timeline
-  let reverb = null
-
-  function getReverbInput () {
-    if (reverb === null) {
-      const convolver = audioOutput.createConvolver({ context, channelData: getRoomImpulse() })
-      convolver.connect(destination)
-      reverb = { convolver, silence: audioOutput.startSilence({ context, destination: convolver }) }
-    }
-    return reverb.convolver
-  }
 
   function getTrackInput ({ trackId, channels }) {
     if (!graphsByTrackId.has(trackId)) {
@@ -53,11 +42,7 @@ export function createMixer ({ audioOutput, context, destination, timeline }) {
     }
   }
 
-  function dispose () {
-    removeTracksExcept(new Set())
-    reverb?.silence.stop()
-    reverb?.convolver.disconnect()
-  }
+  const dispose = () => removeTracksExcept(new Set())
 
   return { prepareTracks, startChunk, updateTracks, removeTracksExcept, dispose }
 }

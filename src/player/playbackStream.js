@@ -4,9 +4,10 @@
 
 import { wrapLoopFrame } from '#src/audio/loop.js'
 import { createChunkLoader, isUnavailableAudioError } from './chunkLoader.js'
+import { COMMAND_LEAD_FRAME_COUNT } from './fader.js'
 import { createMixer } from './mixer.js'
 import { getPlaybackWindow } from './playbackWindow.js'
-import { COMMAND_LEAD_FRAME_COUNT, openStreamOutput } from './streamOutput.js'
+import { openStreamOutput } from './streamOutput.js'
 
 const SCHEDULED_WINDOW_COUNT = 4
 // A track's nodes are kept for this many windows after its last chunk, while its filters ring.
@@ -18,7 +19,7 @@ const RETAINED_WINDOW_COUNT = 2
  * listeners: onStart(contextFrame), onProgress(), onEnd(), onUnavailableAudio(filePath), onError(error).
  */
 export function startPlaybackStream ({
-  audioOutput, audioFiles, timeline: initialTimeline, isLooping, startFrame, startContextFrame = null,
+  audioOutput, audioFiles, liveReverb, timeline: initialTimeline, isLooping, startFrame, startContextFrame = null,
   isClockLocked = false, hasFadeIn, listeners
 }) {
   const { loadChunk } = createChunkLoader({ audioOutput, audioFiles })
@@ -109,10 +110,10 @@ export function startPlaybackStream ({
   const requestRefill = () => enqueue(fillWindows)
 
   async function openOutput () {
-    const openedOutput = await openStreamOutput({ audioOutput })
+    const openedOutput = await openStreamOutput({ audioOutput, liveReverb })
     if (isStopped) return openedOutput.close()
     output = openedOutput
-    mixer = createMixer({ audioOutput, context: output.context, destination: output.input, timeline })
+    mixer = createMixer({ audioOutput, context: output.context, destination: output.input, getReverbInput: output.getReverbInput, timeline })
   }
 
   function dispose () {

@@ -3,6 +3,7 @@
 import { throwIfAborted } from '#src/audio/abort.js'
 import { MAX_SAMPLE_VALUE, SAMPLE_RATE } from '#src/audio/constants.js'
 import { interleaveToInt16 } from '#src/audio/interleave.js'
+import { getRoomImpulse } from '#src/audio/roomImpulse.js'
 import { getRenderedFrameCount } from '#src/audio/timeline.js'
 import { createChunkLoader, getChunkAudio } from './chunkLoader.js'
 import { createMixer } from './mixer.js'
@@ -27,7 +28,9 @@ async function renderWindow ({ audioOutput, chunkLoader, timeline, window }) {
   // For a mono file, this node mixes any stereo region down to the mean of its channels.
   const destination = audioOutput.createGain({ context, gain: GRAPH_ATTENUATION, channelCount: timeline.channels })
   destination.connect(context.destination)
-  const mixer = createMixer({ audioOutput, context, destination, timeline })
+  let convolver = null
+  const getReverbInput = () => (convolver ??= audioOutput.startConvolver({ context, channelData: getRoomImpulse(), destination })).input
+  const mixer = createMixer({ audioOutput, context, destination, getReverbInput, timeline })
   for (const entry of entries) mixer.startChunk(entry)
 
   renderingContexts.add(context)

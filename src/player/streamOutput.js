@@ -1,31 +1,35 @@
-// A stream's connection to the live context: the lease, and the fades that keep a start or a stop from clicking.
+// A stream's connection to the live context: the lease, and a fader each for its dry signal and its reverb send.
+// The fades come before the reverb, so its tail rings on when one stream replaces another.
 
-import { msToFrames } from '#src/audio/constants.js'
+import { FADE_FRAME_COUNT, createFader } from './fader.js'
 
-const FADE_FRAME_COUNT = msToFrames(10)
-
-// Commands reach the audio thread at its next callback. This covers the longest hardware buffer in common use.
-export const COMMAND_LEAD_FRAME_COUNT = msToFrames(40)
-
-export async function openStreamOutput ({ audioOutput }) {
+export async function openStreamOutput ({ audioOutput, liveReverb }) {
   const { context, release } = await audioOutput.acquireContext()
-  // Each fade has its own node, so that a stop during the fade-in needs no cancellation of events.
-  const input = audioOutput.createGain({ context })
-  const output = input.connect(audioOutput.createGain({ context }))
-  output.connect(context.destination)
+  const dry = createFader({ audioOutput, context })
+  const send = createFader({ audioOutput, context })
+  const faders = [dry, send]
+  let isSendConnected = false
+  dry.output.connect(context.destination)
 
-  const fadeIn = (startFrame) =>
-    audioOutput.rampParameter({ parameter: input.gain, fromValue: 0, toValue: 1, startFrame, frameCount: FADE_FRAME_COUNT })
+  function getReverbInput () {
+    if (!isSendConnected) send.output.connect(liveReverb.getInput(context))
+    isSendConnected = true
+    return send.input
+  }
+
+  function fadeIn (startFrame) {
+    for (const fader of faders) fader.fadeIn(startFrame)
+  }
 
   function fadeOut ({ startFrame, onSilent }) {
-    audioOutput.rampParameter({ parameter: output.gain, fromValue: 1, toValue: 0, startFrame, frameCount: FADE_FRAME_COUNT })
+    for (const fader of faders) fader.fadeOut(startFrame)
     audioOutput.scheduleCallback({ context, frame: startFrame + FADE_FRAME_COUNT, callback: onSilent })
   }
 
   function close () {
-    output.disconnect()
+    for (const fader of faders) fader.output.disconnect()
     release()
   }
 
-  return { context, input, fadeIn, fadeOut, close }
+  return { context, input: dry.input, getReverbInput, fadeIn, fadeOut, close }
 }

@@ -1,14 +1,14 @@
-import { playChain, playClip, playLayerGroup, previewCommand } from '#src/actions/playback.js'
+import { pausePlayback, playChain, playClip, playLayerGroup, previewCommand, seekPlayback, setLoop } from '#src/actions/playback.js'
 import { gainToDb } from '#src/audio/constants.js'
 import { getResponseDb } from '#src/audio/frequencyResponse.js'
 import { chainClips } from '#src/project/commands/chain.js'
 import { layerClips, setPlaysWithChain, updateLayer } from '#src/project/commands/layers.js'
 import { defineCommand } from '#src/project/defineCommand.js'
 import { bypassedClipChanged, soloClipIdsChanged } from '#src/store/playback.js'
-import { advancePlayback, capturePlayback } from '#test/support/playback.js'
+import { advancePlayback, capturePlayback, getPlayedSamples } from '#test/support/playback.js'
 import {
-  createConstant, createEffects, createImpulse, createNoise, createProjectApp, getLargestStep, getPeak, getRms,
-  listAudibleFrames, measureAmplitude, sliceSeconds
+  createConstant, createEffects, createImpulse, createNoise, createProjectApp, getLargestDifference, getLargestStep,
+  getPeak, getRms, listAudibleFrames, measureAmplitude, sliceSeconds
 } from './support.js'
 
 // As a collaborator's change arrives: without the add-on check of updateClip.
@@ -205,5 +205,39 @@ describe('effects', () => {
     const [left, right] = await capturePlayback(app, { durationMs: 100 })
 
     expect([left[2400], right[2400]]).toEqual([expect.closeTo(0, 4), expect.closeTo(0.7071, 3)])
+  })
+})
+
+describe('a ringing reverb tail', () => {
+  const effects = createEffects({ reverbMix: 1 })
+  const BURST_CLIP = { durationMs: 2000, getSample: (frame) => frame < 2400 ? createNoise(0.5)(frame, 0) : 0, fields: { effects } }
+
+  // Resolves with the left channel of the first 0.6 s. applyChange runs after the burst has ended.
+  async function captureTail (applyChange) {
+    const app = await createProjectApp({ clipOptions: [BURST_CLIP] })
+    const { startContextFrame } = await playFirstClip(app)
+    await advancePlayback(app, { durationMs: 100 })
+    await applyChange?.(app)
+    await advancePlayback(app, { durationMs: 600 })
+    return { app, samples: (await getPlayedSamples(app, { startFrame: startContextFrame, frameCount: 28800 }))[0] }
+  }
+
+  test.each([
+    ['turning Loop on', (app) => setLoop(app.services, { projectId: app.projectId, isLooping: true })],
+    ['turning the high-pass on', (app) => app.commit(setClipFields, { clipId: app.clipIds[0], fields: { effects: { ...effects, hpfHz: 100 } } })],
+    ['a seek', (app) => seekPlayback(app.services, { positionFrame: 48000 })]
+  ])('is unchanged by %s', async (_, applyChange) => {
+    const { samples: expectedSamples } = await captureTail()
+
+    const { samples } = await captureTail(applyChange)
+
+    expect(getPeak(sliceSeconds(samples, 0.25, 0.3))).toBeGreaterThan(0.005)
+    expect(getLargestDifference(samples, expectedSamples)).toBeLessThan(0.00001)
+  })
+
+  test('ends at a pause, which suspends the audio context', async () => {
+    const { app, samples } = await captureTail(({ services }) => pausePlayback(services))
+
+    expect([getPeak(sliceSeconds(samples, 0.12, 0.6)), app.controls.isRunning()]).toEqual([0, false])
   })
 })

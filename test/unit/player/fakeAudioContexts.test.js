@@ -1,6 +1,7 @@
 import * as webAudio from 'node-web-audio-api'
 
 import { createFakeAudioContexts } from '#dev/fakes/audioContexts/createFakeAudioContexts.js'
+import { AudioNode } from '#dev/fakes/audioContexts/fakeAudioNodes.js'
 import { createAudioOutput } from '#src/platform/audioOutput.js'
 
 function createOfflineGraph () {
@@ -36,6 +37,17 @@ test('one sample above full scale lowers its whole block', async () => {
   audioOutput.startBuffer({ context, buffer: createBuffer([2, 0.5, 0.5]), startFrame: 126 })
 
   expect([...(await renderLeft(context)).subarray(126, 129)]).toEqual([1, 0.25, 0.5])
+})
+
+test('a stopped convolver still leads to the destination, so that the engine can finish its tail and free it', () => {
+  const { audioOutput, context } = createOfflineGraph()
+  const convolver = audioOutput.startConvolver({ context, channelData: [Float32Array.of(1)], destination: audioOutput.createGain({ context }) })
+  const connect = jest.spyOn(AudioNode.prototype, 'connect')
+
+  convolver.stop()
+
+  const findDestination = (node) => connect.mock.calls[connect.mock.contexts.indexOf(node)][0]
+  expect(findDestination(findDestination(convolver.input))).toBe(context.destination)
 })
 
 test.each([

@@ -67,6 +67,38 @@ describe('a chain timeline', () => {
   })
 })
 
+describe('a loop at 120 BPM', () => {
+  // Two bars and one crossfade, as Trim to whole bars leaves them.
+  const trimmedFields = { frameCount: 193440, tempo: { bpm: 120, beatsPerBar: 4, downbeatFrame: 0 } }
+
+  function createGroup (offsetFrames) {
+    const layers = ['A', 'B'].map((clipId, index) => createLayer(clipId, offsetFrames[index]))
+    const projectState = createProjectState({ clipFields: { A: trimmedFields, B: trimmedFields }, layers })
+    return createLayerTimeline({ projectState, groupId: Object.keys(projectState.layerGroups)[0], crossfadeMs: 30 })
+  }
+
+  test.each([0, 30, 100])('of a clip that was trimmed to two bars repeats every two bars with a crossfade of %i ms', (crossfadeMs) => {
+    expect(getLoopPeriod(createClipTimeline({ clip: createClip('A', trimmedFields), crossfadeMs }))).toBe(192000)
+  })
+
+  test('of a clip with an extra beat keeps that beat', () => {
+    expect(getLoopPeriod(createClipTimeline({ clip: createClip('A', { ...trimmedFields, frameCount: 217440 }), crossfadeMs: 30 }))).toBe(216000)
+  })
+
+  test.each([
+    ['were both trimmed at their start', [14400, 14400]],
+    ['are 20 ms apart', [0, 960]]
+  ])('of two-bar layers that %s repeats every two bars', (_, offsetFrames) => {
+    expect(getLoopPeriod(createGroup(offsetFrames))).toBe(192000)
+  })
+
+  test('fades a layer that was nudged past the loop point at its own end', () => {
+    const slices = sliceLoopedRegions(createGroup([0, 960]), { startFrame: 194399, endFrame: 194400 })
+
+    expect(getRegionGain(slices[0], 194399)).toBeCloseTo(0, 2)
+  })
+})
+
 describe('a group that plays with the chain', () => {
   const options = { clipFields: { A: {}, B: {}, L: { frameCount: 200000 } }, chainClipIds: ['A', 'B'] }
 
