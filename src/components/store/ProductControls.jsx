@@ -51,7 +51,7 @@ export function ProductControls ({ status, isRow, isDisabled, onRestore, ...pric
   const { t } = useTranslation()
 
   return (
-    <View style={isRow ? styles.row : styles.column}>
+    <View style={isRow ? styles.row : [styles.column, status !== 'owned' && styles.aboveRestore]}>
       {status === 'owned' && <StatusLabel icon={Check} color='success' label={t('store.owned')} />}
       {status === 'pending' && <StatusLabel icon={Clock} color='warning' label={t('store.pending')} />}
       {status === 'none' && <PriceButton isDisabled={isDisabled} {...priceProps} />}
@@ -61,7 +61,8 @@ export function ProductControls ({ status, isRow, isDisabled, onRestore, ...pric
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'center', minWidth: MIN_PRICE_WIDTH, paddingTop: spacing.md },
+  column: { alignItems: 'center', minWidth: MIN_PRICE_WIDTH },
+  aboveRestore: { paddingTop: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.md, paddingBottom: spacing.md },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: 2 },
   price: { minWidth: MIN_PRICE_WIDTH },

@@ -28,9 +28,11 @@ const LAYERS = [11, 9, 10, 8].map(createAmplitudes)
 function EqCurve () {
   const { colors } = useAppTheme()
   return (
-    <Svg width='100%' height={51} viewBox='0 0 300 51' preserveAspectRatio='none'>
-      <Path d={EQ_CURVE} fill='none' stroke={colors.primary} strokeWidth={1.75} />
-    </Svg>
+    <View>
+      <Svg width='100%' height={51} viewBox='0 0 300 51' preserveAspectRatio='none'>
+        <Path d={EQ_CURVE} fill='none' stroke={colors.primary} strokeWidth={1.75} />
+      </Svg>
+    </View>
   )
 }
 
