@@ -36,7 +36,7 @@ export function ExportSheet ({ isVisible, projectId, clipId, layerGroupId, initi
   const isBusy = task.isExporting || task.isSharing
 
   function selectOption ({ scope, isLocked }) {
-    if (isLocked) return navigate(paths.store({ productId: EXPORT_PRODUCT_ID }))
+    if (isLocked) return navigate(paths.store({ productId: EXPORT_PRODUCT_ID }), { state: { exportRequest: { projectId, clipId, layerGroupId, initialScope: scope } } })
     task.clearError()
     setChosenScope(scope)
   }

@@ -10,7 +10,7 @@ import { createConstant, createEffects, createNoise, createProjectApp, getLarges
 import { createTestDevice } from '#test/support/createTestDevice.js'
 import { createManualClock } from '#test/support/manualClock.js'
 import { capturePlayback } from '#test/support/playback.js'
-import { createExportApp, decodeSamples, grantExportAddOn, listStrayFiles, probeAudio, runExport } from './support.js'
+import { buyExportAddOn, createExportApp, decodeSamples, listStrayFiles, probeAudio, runExport } from './support.js'
 
 const HOUR_MS = 3600000
 
@@ -18,7 +18,7 @@ test('acceptance check 10: chain export is locked without the add-on, and afterw
   const app = await createProjectApp({ clipOptions: [{ durationMs: 4000 }, { durationMs: 3000 }, { frameCount: 50001 }], isChained: true })
   await expect(runExport(app, { scope: 'chain' })).rejects.toMatchObject({ code: 'project.entitlementRequired', details: { productId: 'chain_export' } })
 
-  grantExportAddOn(app.services)
+  await buyExportAddOn(app.services)
   await shareExport(app.services, await runExport(app, { scope: 'chain' }))
 
   expect(app.device.sharedFiles.map(({ name }) => name)).toEqual(['Song - Chain.wav'])

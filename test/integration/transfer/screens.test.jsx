@@ -6,7 +6,7 @@ import { createProjectApp } from '#test/integration/player/support.js'
 import { renderApp } from '#test/support/renderApp.jsx'
 import { waitUntil } from '#test/support/waitUntil.js'
 import { createToneWave } from '#test/support/waveFixtures.js'
-import { grantExportAddOn, writeFixture } from './support.js'
+import { buyExportAddOn, writeFixture } from './support.js'
 
 async function pressControl (role, name) {
   fireEvent.press(await screen.findByRole(role, { name }))
@@ -40,12 +40,12 @@ test('a locked row opens the Store', async () => {
 
   await pressControl('radio', /^Chain as one file.*locked/)
 
-  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen()
+  expect(await screen.findByText('Unlocks what you tapped')).toBeOnTheScreen()
 })
 
 test('with the add-on, the chain shows its length and can be exported', async () => {
   const { device, services } = await openExportSheet()
-  act(() => grantExportAddOn(services))
+  await act(() => buyExportAddOn(services))
 
   await pressControl('radio', /^Chain as one file/)
   expect(screen.getByRole('radio', { name: /^Chain as one file/, checked: true })).toHaveTextContent('Chain as one file2 clips · 0:07')

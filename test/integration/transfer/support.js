@@ -8,7 +8,7 @@ import { unzipSync } from 'fflate'
 
 import { exportAudio } from '#src/actions/exporting.js'
 import { importFiles } from '#src/actions/importing.js'
-import { purchasesChanged } from '#src/store/purchases.js'
+import { buyProduct } from '#src/actions/purchases.js'
 import { createProjectApp } from '#test/integration/player/support.js'
 
 const runProgram = (name, args) => execFileSync(name, ['-v', 'error', ...args], { maxBuffer: 256 * 1024 * 1024 })
@@ -54,13 +54,11 @@ export function listStrayFiles ({ device }, projectState) {
     .filter((path) => !clipPaths.includes(path))
 }
 
-export function grantExportAddOn ({ store }) {
-  store.dispatch(purchasesChanged({ chain_export: { productId: 'chain_export', status: 'owned', receiptRef: 'receipt' } }))
-}
+export const buyExportAddOn = (services) => buyProduct(services, { productId: 'chain_export' })
 
 export async function createExportApp (options) {
   const app = await createProjectApp(options)
-  grantExportAddOn(app.services)
+  await buyExportAddOn(app.services)
   return app
 }
 
