@@ -17,7 +17,7 @@ const FOUR_CLIPS = { A: [20, 40], B: [220, 40], C: [420, 40], D: [420, 400] }
 test('acceptance check 6: adding a fourth layer without the add-on opens the Store and keeps three clips', async () => {
   const map = await openMap({ positions: FOUR_CLIPS, layers: ['A', 'B', 'C'] })
   await pressControls('Menu for D', 'Add to layer group', 'A +2, locked')
-  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen()
+  expect(await screen.findByText('Unlocks what you tapped')).toBeOnTheScreen()
   expect(map.listLayerGroups()).toEqual([['A', 'B', 'C']])
 })
 
@@ -105,9 +105,9 @@ describe('gestures', () => {
 
 describe('nodes', () => {
   test('tapping a node plays it', async () => {
-    await openMap()
-    await pressControls('A, 0:01')
-    expect(await screen.findByLabelText('A, 0:01, playing')).toBeOnTheScreen()
+    await openMap({ durationMs: 10000 })
+    await pressControls('A, 0:10')
+    expect(await screen.findByLabelText('A, 0:10, playing')).toBeOnTheScreen()
   })
 
   test('a screen reader can move a node', async () => {
@@ -152,9 +152,9 @@ describe('node menu', () => {
   })
 
   test('Play chain from here starts at that clip', async () => {
-    const { services, clipIds } = await openMap({ chain: ['A', 'B'] })
+    const { services, clipIds } = await openMap({ chain: ['A', 'B'], durationMs: 10000 })
     await pressControls('Menu for B', 'Play chain from here')
-    await screen.findByLabelText('B, 0:01, playing')
+    await screen.findByLabelText('B, 0:10, playing')
     expect(services.store.getState().playback).toMatchObject({ source: { type: 'chain' }, currentClipId: clipIds.B })
   })
 
@@ -194,9 +194,9 @@ test('a frame toggles Play with chain', async () => {
 })
 
 test('Play layer group plays every layer', async () => {
-  await openMap({ layers: ['A', 'B'] })
+  await openMap({ layers: ['A', 'B'], durationMs: 10000 })
   await pressControls('Play layer group')
-  await waitFor(() => expect(screen.getAllByLabelText(/^[AB], 0:01, playing$/)).toHaveLength(2))
+  await waitFor(() => expect(screen.getAllByLabelText(/^[AB], 0:10, playing$/)).toHaveLength(2))
 })
 
 describe('selection', () => {

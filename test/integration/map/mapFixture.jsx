@@ -10,13 +10,13 @@ import { createTestDevice } from '#test/support/createTestDevice.js'
 import { renderApp } from '#test/support/renderApp.jsx'
 
 /** `positions` maps each clip's name to `[x, y]`. `chain` and `layers` list clip names. */
-export async function openMap ({ positions = { A: [20, 40], B: [220, 40] }, chain, layers, prepare, getPath = paths.map } = {}) {
+export async function openMap ({ positions = { A: [20, 40], B: [220, 40] }, durationMs = 1000, chain, layers, prepare, getPath = paths.map } = {}) {
   const device = await createTestDevice()
   const seedServices = await device.launch()
   const projectId = await seedProject(seedServices, { name: 'Song' })
   const clipIds = {}
   for (const [name, [x, y]] of Object.entries(positions)) {
-    clipIds[name] = (await seedClip(seedServices, { projectId, name, x, y, durationMs: 1000 })).id
+    clipIds[name] = (await seedClip(seedServices, { projectId, name, x, y, durationMs })).id
   }
   if (chain) await seedChain(seedServices, { projectId, clipIds: chain.map((name) => clipIds[name]) })
   if (layers) await seedLayerGroup(seedServices, { projectId, clipIds: layers.map((name) => clipIds[name]) })
