@@ -3,6 +3,7 @@
 import { useEffect } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { Outlet, useLocation } from 'react-router-native'
+import { ResumedExportSheet } from '#src/components/store/ResumedExportSheet.jsx'
 import { useServices } from '#src/hooks/useServices.js'
 import { useShell } from '#src/hooks/useShell.js'
 import { useStableCallback } from '#src/hooks/useStableCallback.js'
@@ -35,6 +36,7 @@ export function RootLayout () {
             <Outlet />
           </PageTransition>
         </EdgeSwipe>
+        <ResumedExportSheet />
         <NoticeHost />
       </View>
     </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import { createFakeBilling } from '#dev/fakeBilling.js'
 import { seedClip, seedProject } from '#dev/seed.js'
 import { AppError } from '#src/errors.js'
 import { paths } from '#src/paths.js'
+import { createProjectApp } from '#test/integration/player/support.js'
 import { createTestDevice } from '#test/support/createTestDevice.js'
 import { renderApp } from '#test/support/renderApp.jsx'
 
@@ -130,4 +131,31 @@ test('buying another add-on than the highlighted one stays in the Store', async 
   await act(() => buyProduct(device.services, { productId: 'effects' }))
 
   expect(getCard().getByText('Owned')).toBeOnTheScreen()
+})
+
+describe('opened from a locked row of the Export sheet', () => {
+  async function pressControl (role, name) {
+    fireEvent.press(await screen.findByRole(role, { name }))
+  }
+
+  beforeEach(async () => {
+    const app = await createProjectApp({ clipOptions: [{ durationMs: 200 }, { durationMs: 200 }], isChained: true })
+    await renderApp({ device: app.device, path: paths.map(app) })
+    await pressControl('button', 'Menu for A')
+    await pressControl('button', 'Export')
+    await pressControl('radio', /^Chain as one file.*locked/)
+    await screen.findByText('Unlocks what you tapped')
+  })
+
+  test('a purchase returns to the sheet with that row selected', async () => {
+    await pressControl('button', 'Buy Chain export & sharing for $4.99')
+
+    expect(await screen.findByRole('radio', { name: /^Chain as one file/, checked: true })).toBeOnTheScreen()
+  })
+
+  test('Back returns to the map', async () => {
+    await pressControl('button', 'Back')
+
+    expect(await screen.findByRole('button', { name: 'Menu for A' })).toBeOnTheScreen()
+  })
 })
