@@ -21,6 +21,7 @@ const SECOND_PASS_PEAK = 0.999 * MAX_SAMPLE_VALUE
 const renderingContexts = new Set()
 
 async function renderWindow ({ audioOutput, chunkLoader, timeline, window }) {
+  if (window.frameCount === 0) return []
   const entries = await Promise.all(window.pieces.flatMap(({ chunks = [], contextFrame, startFrame }) =>
     chunks.map(async (chunk) => ({ chunk, contextOffset: contextFrame - startFrame, buffer: await chunkLoader.loadChunk(chunk) }))))
 
@@ -69,10 +70,8 @@ async function writeTimeline ({ audioOutput, audioFiles, timeline, gain, writer,
     return slice.samples
   }
 
-  for (const window of planWindows({ timeline, gain })) {
-    throwIfAborted(signal)
-    const channelData = window.frameCount > 0 ? await renderWindow({ audioOutput, chunkLoader, timeline, window }) : []
-    for (const { type, source, frameCount, contextFrame } of window.pieces) {
+  async function writeWindow ({ pieces, channelData }) {
+    for (const { type, source, frameCount, contextFrame } of pieces) {
       if (type === 'copy') {
         await copySource(source)
       } else {
@@ -83,6 +82,18 @@ async function writeTimeline ({ audioOutput, audioFiles, timeline, gain, writer,
       }
     }
   }
+
+  // The engine renders a window on its own thread while JavaScript converts and writes the previous one.
+  let previousWindow = { pieces: [] }
+  for (const window of planWindows({ timeline, gain })) {
+    throwIfAborted(signal)
+    // Both settle before a failure is reported, so that no write outlives the file's removal.
+    const [renderResult, writeResult] = await Promise.allSettled([renderWindow({ audioOutput, chunkLoader, timeline, window }), writeWindow(previousWindow)])
+    if (writeResult.status === 'rejected') throw writeResult.reason
+    if (renderResult.status === 'rejected') throw renderResult.reason
+    previousWindow = { pieces: window.pieces, channelData: renderResult.value }
+  }
+  await writeWindow(previousWindow)
   return overloadPeak
 }
 
@@ -91,9 +102,9 @@ async function writeTimeline ({ audioOutput, audioFiles, timeline, gain, writer,
  * With preventsClipping, a result that exceeds full scale is rendered again, lower by the excess, and its
  * progress starts over. Without it, such samples are clamped. No file remains after a failure or an abort.
  */
-export async function renderTimeline (services, { timeline, onProgress, signal, preventsClipping = true, gain = 1 }) {
+export async function renderTimeline (services, { timeline, onProgress, signal, preventsClipping = true, gain = 1, hasPeaks }) {
   const { audioFiles, platform: { audioOutput } } = services
-  const writer = await audioFiles.createWriter({ channels: timeline.channels })
+  const writer = await audioFiles.createWriter({ channels: timeline.channels, hasPeaks })
   let overloadPeak
   try {
     overloadPeak = await writeTimeline({ audioOutput, audioFiles, timeline, gain, writer, onProgress, signal })
@@ -104,5 +115,5 @@ export async function renderTimeline (services, { timeline, onProgress, signal, 
     throw error
   }
   await writer.discard()
-  return renderTimeline(services, { timeline, onProgress, signal, preventsClipping: false, gain: gain * SECOND_PASS_PEAK / overloadPeak })
+  return renderTimeline(services, { timeline, onProgress, signal, hasPeaks, preventsClipping: false, gain: gain * SECOND_PASS_PEAK / overloadPeak })
 }
