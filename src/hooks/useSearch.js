@@ -14,6 +14,7 @@ export function useSearch ({ query, isFavoritesOnly }) {
   const { searchIndex } = useServices()
   const summaries = useSelector(selectProjectSummaries)
   const [{ entries, error }, setIndex] = useState({})
+  const [attemptCount, setAttemptCount] = useState(0)
 
   useEffect(() => {
     let isCurrent = true
@@ -21,11 +22,12 @@ export function useSearch ({ query, isFavoritesOnly }) {
       .then((entries) => ({ entries }), (error) => ({ error }))
       .then((index) => isCurrent && setIndex(index))
     return () => { isCurrent = false }
-  }, [searchIndex, summaries])
+  }, [searchIndex, summaries, attemptCount])
 
   return useMemo(() => {
     const terms = parseSearchTerms(query)
     const projects = isFavoritesOnly ? [] : summaries.filter((summary) => containsTerms(normalizeSearchText(getProjectName(summary, t)), terms))
-    return { terms, projects, error, clips: entries ? searchClips({ entries, terms, isFavoritesOnly }) : null }
+    const retry = () => setAttemptCount((count) => count + 1)
+    return { terms, projects, error, retry, clips: entries ? searchClips({ entries, terms, isFavoritesOnly }) : null }
   }, [entries, error, isFavoritesOnly, query, summaries, t])
 }

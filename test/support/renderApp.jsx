@@ -10,7 +10,8 @@ export async function renderApp ({ device, path } = {}) {
   if (device.services) await device.kill()
   const { App, services } = createApp(device.getAppParameters())
   device.services = services
-  render(<App {...path && { initialPath: path }} />)
+  let router
+  render(<App onRouterReady={(readyRouter) => { router = readyRouter }} {...path && { initialPath: path }} />)
   await waitFor(() => expect(screen.toJSON()).not.toBeNull())
-  return { device, services }
+  return { device, services, router }
 }

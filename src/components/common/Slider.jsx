@@ -73,10 +73,11 @@ export function Slider ({ label, value, minimum, maximum, step, scale, origin = 
   const color = isDisabled ? colors.onSurfaceDisabled : colors.onSurface
   const valueText = formatValue(shownValue)
 
+  // iOS makes a view adjustable only for this accessibilityRole, and ignores it when `role` is set.
   return (
     <View
       accessible
-      role='slider'
+      accessibilityRole='adjustable'
       aria-label={label}
       aria-disabled={isDisabled}
       aria-valuemin={0}

@@ -19,7 +19,7 @@ export function SearchField ({ query, isFavoritesOnly, onChange }) {
       <TextField
         label={t('home.search')}
         isLabelVisible={false}
-        placeholder={t('home.search')}
+        placeholder={t('home.searchPlaceholder')}
         variant='body'
         icon={Search}
         role='searchbox'

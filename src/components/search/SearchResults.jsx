@@ -17,10 +17,10 @@ import { ClipResultRow } from './ClipResultRow.jsx'
 
 export function SearchResults ({ query, isFavoritesOnly, onOpenMenu }) {
   const { t } = useTranslation()
-  const { terms, projects, clips, error } = useSearch({ query, isFavoritesOnly })
+  const { terms, projects, clips, error, retry } = useSearch({ query, isFavoritesOnly })
   useStopPlaybackOnUnmount()
 
-  if (error) return <ErrorState title={t('home.loadFailed')} message={getErrorMessage(t, error)} />
+  if (error) return <ErrorState title={t('home.loadFailed')} message={getErrorMessage(t, error)} onRetry={retry} />
   if (!clips) return <LoadingState />
 
   const sections = [

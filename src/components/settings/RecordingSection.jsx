@@ -8,7 +8,9 @@ import { updateSettings } from '#src/actions/settings.js'
 import { FramedSection } from '#src/components/common/FramedSection.jsx'
 import { ListRow } from '#src/components/common/ListRow.jsx'
 import { Slider } from '#src/components/common/Slider.jsx'
+import { Stepper } from '#src/components/common/Stepper.jsx'
 import { SwitchRow } from '#src/components/common/SwitchRow.jsx'
+import { Text } from '#src/components/common/Text.jsx'
 import { useRunAction } from '#src/hooks/useRunAction.js'
 import { paths } from '#src/paths.js'
 import { MAX_CROSSFADE_MS } from '#src/store/settings.js'
@@ -27,7 +29,10 @@ export function RecordingSection () {
       <SettingChoice name='metronomeOutput' label={t('settings.metronomeOutput')} values={['speaker', 'earphones']} getLabel={(value) => t(`settings.outputs.${value}`)} />
       <SettingChoice name='countInBarCount' label={t('settings.countIn')} values={[0, 1, 2]} getLabel={(count) => count === 0 ? t('settings.off') : t('settings.barCount', { count })} />
       <View>
-        <Slider label={t('settings.defaultBpm')} value={settings.defaultBpm} minimum={MIN_BPM} maximum={MAX_BPM} step={1} formatValue={(bpm) => `${bpm} BPM`} onCommit={saveSetting('defaultBpm')} />
+        <View style={styles.tempo}>
+          <Text variant='bodySmall'>{t('settings.defaultBpm')}</Text>
+          <Stepper label={t('settings.defaultBpm')} value={settings.defaultBpm} minimum={MIN_BPM} maximum={MAX_BPM} onChange={saveSetting('defaultBpm')} />
+        </View>
         <Slider label={t('settings.crossfade')} value={settings.crossfadeMs} minimum={0} maximum={MAX_CROSSFADE_MS} step={5} formatValue={(durationMs) => `${durationMs} ms`} onCommit={saveSetting('crossfadeMs')} />
         <SwitchRow label={t('settings.recordOnLaunch')} description={t('settings.recordOnLaunchHint')} value={settings.recordOnLaunch} onChange={saveSetting('recordOnLaunch')} hasDivider />
         <ListRow label={t('settings.latency')} description={t('settings.latencyHint')} hasChevron hasDivider={false} onPress={() => navigate(paths.latency())} />
@@ -37,5 +42,6 @@ export function RecordingSection () {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingBottom: spacing.xs }
+  content: { gap: spacing.md, paddingBottom: spacing.xs },
+  tempo: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', marginBottom: spacing.md }
 })

@@ -39,6 +39,7 @@ export default {
     }
   },
   search: 'Search projects and clips',
+  searchPlaceholder: 'Search names, lyrics',
   clearSearch: 'Clear search',
   favoritesOnly: 'Favourites only',
   playClip: 'Play {{name}}',

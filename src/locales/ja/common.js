@@ -51,7 +51,7 @@ export default {
   launchErrorMessage: 'データは変更も削除もされていません。端末の空き容量を確認してから、もう一度お試しください。',
   goToProjects: 'プロジェクト一覧へ',
   openingProject: 'プロジェクトを開いています',
-  projectErrorTitle: 'プロジェクトを開けません',
+  projectErrorTitle: 'プロジェクトを\n開けません',
   errors: {
     unexpected: 'うまくいきませんでした。録音は残っています。もう一度お試しください。',
     storageFull: '空き容量が足りません。端末の容量を空けてから、もう一度お試しください。'

@@ -2,7 +2,7 @@ export default {
   store: 'ストア',
   quickRecord: 'クイック録音',
   quickRecordHint: 'すぐに録音してインボックスへ',
-  emptyTitle: 'プロジェクトはまだありません',
+  emptyTitle: 'プロジェクトは\nまだありません',
   emptyMessage: '思いついたら、歌って、弾いて、保存。マップでつなげば曲になります。',
   newProject: '新規プロジェクト',
   create: '作成',
@@ -36,6 +36,7 @@ export default {
     }
   },
   search: 'プロジェクトやクリップを検索',
+  searchPlaceholder: '名前や歌詞で検索',
   clearSearch: '検索をクリア',
   favoritesOnly: 'お気に入りのみ',
   playClip: '{{name}}を再生',

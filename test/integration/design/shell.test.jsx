@@ -212,7 +212,7 @@ test('a screen reader can adjust a slider', async () => {
   const onCommit = jest.fn()
   await renderShell(() => <Slider label='Gain' value={0} minimum={-12} maximum={12} step={0.5} onCommit={onCommit} />)
 
-  await act(async () => fireEvent(screen.getByRole('slider', { name: 'Gain' }), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }))
+  await act(async () => fireEvent(screen.getByRole('adjustable', { name: 'Gain' }), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }))
 
   expect(onCommit.mock.calls).toEqual([[-0.5]])
 })

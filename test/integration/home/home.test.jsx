@@ -128,3 +128,11 @@ test('Try again opens the library after a launch that failed', async () => {
   await pressButton('Try again')
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen()
 })
+
+test('a default BPM typed in full-width digits is stored', async () => {
+  const { services } = await renderApp({ path: paths.settings() })
+  const field = await screen.findByLabelText('Default BPM')
+  fireEvent.changeText(field, '９７')
+  fireEvent(field, 'submitEditing')
+  expect(await waitUntil(() => services.database.getRecord('settings'))).toMatchObject({ defaultBpm: 97 })
+})
