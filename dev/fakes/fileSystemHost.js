@@ -6,18 +6,23 @@ import { createHash } from 'node:crypto'
 import fs from 'node:fs'
 import { join } from 'node:path'
 import { setImmediate } from 'node:timers/promises'
+import { promisify } from 'node:util'
 
 import { getDeviceDirectories, resolveDevicePath } from './devicePaths.js'
 import { createFileTransferHost } from './fileTransferHost.js'
 
 const MAX_READ_POSITION = 2 ** 31 - 1
+// The library writes off the JavaScript thread. A smaller write takes less time than the change of thread.
+const MIN_THREADED_WRITE_BYTE_COUNT = 256 * 1024
+
+const writeInThreadPool = promisify(fs.write)
 
 const createError = (code, message) => Object.assign(new Error(`${code}: ${message}`), { code })
 
-function withFile (path, flags, operation) {
+async function withFile (path, flags, operation) {
   const descriptor = fs.openSync(path, flags)
   try {
-    return operation(descriptor)
+    return await operation(descriptor)
   } finally {
     fs.closeSync(descriptor)
   }
@@ -31,16 +36,35 @@ function describeEntry (path) {
 export function createFileSystemHost ({ deviceDirectory, deviceState }) {
   const { documents, caches, temporary } = getDeviceDirectories(deviceDirectory)
   const resolvePath = (path) => resolveDevicePath({ deviceDirectory, path })
-  let buffer = Buffer.alloc(0)
+  const idleBuffers = []
+  let lastCall = Promise.resolve()
 
-  // Calls never overlap, so they share one buffer, which keeps the fake out of memory measurements.
-  function getBuffer (byteCount) {
-    if (buffer.length < byteCount) buffer = Buffer.allocUnsafe(byteCount)
-    return buffer
+  // Runs `operation` after all earlier ones. It settles in a later task, never in the caller's.
+  const enqueue = (operation) => async (...parameters) => {
+    const call = lastCall.then(() => operation(...parameters))
+    lastCall = call.catch(() => {})
+    try {
+      return await call
+    } finally {
+      await setImmediate()
+    }
+  }
+
+  // Reused buffers keep the fake out of memory measurements.
+  async function withBuffer (byteCount, operation) {
+    const idleBuffer = idleBuffers.pop()
+    const buffer = idleBuffer?.length >= byteCount ? idleBuffer : Buffer.allocUnsafe(byteCount)
+    try {
+      return await operation(buffer)
+    } finally {
+      idleBuffers.push(buffer)
+    }
   }
 
   function assertFreeSpace (byteCount) {
-    if (byteCount > deviceState.get().freeByteCount) throw createError('ENOSPC', 'No space left on device')
+    const { os, freeByteCount } = deviceState.get()
+    if (byteCount <= freeByteCount) return
+    throw os === 'ios' ? createError('ENOENT', 'error writing file') : createError('ENOSPC', 'No space left on device')
   }
 
   function resolveNewPath (path) {
@@ -48,40 +72,40 @@ export function createFileSystemHost ({ deviceDirectory, deviceState }) {
     return resolvePath(path)
   }
 
-  function read (path, length, position, encoding) {
+  const readIntoBuffer = enqueue(async ({ path, length, position, buffer }) => {
     if (length <= 0) throw createError('EINVAL', 'iOS reads to the end of the file when length is 0')
     if (position > MAX_READ_POSITION) throw createError('EINVAL', `Android narrows position ${position} to 32 bits`)
-    const byteCount = withFile(resolvePath(path), 'r', (descriptor) => fs.readSync(descriptor, getBuffer(length), 0, length, position))
+    const byteCount = await withFile(resolvePath(path), 'r', (descriptor) => fs.readSync(descriptor, buffer, 0, length, position))
     if (byteCount === 0) throw createError('EUNSPECIFIED', `Android cannot read at the end of ${path}`)
-    return buffer.toString(encoding, 0, byteCount)
-  }
+    return byteCount
+  })
 
-  function write (path, contents, position, encoding) {
+  // The JavaScript thread creates the string, while the queue goes on to the next call.
+  const read = (path, length, position, encoding) => withBuffer(length, async (buffer) => (
+    buffer.toString(encoding, 0, await readIntoBuffer({ path, length, position, buffer }))
+  ))
+
+  const write = (path, contents, position, encoding) => withBuffer(Buffer.byteLength(contents, encoding), (buffer) => {
     const absolutePath = resolvePath(path)
     const size = fs.statSync(absolutePath, { throwIfNoEntry: false })?.size
     if (size === undefined && position > 0) throw createError('ENOENT', `iOS ignores position when it creates ${path}`)
-    const byteCount = getBuffer(Buffer.byteLength(contents, encoding)).write(contents, encoding)
+    const byteCount = buffer.write(contents, encoding)
     const offset = position < 0 ? size ?? 0 : position
     assertFreeSpace(offset + byteCount - (size ?? 0))
-    withFile(absolutePath, size === undefined ? 'w' : 'r+', (descriptor) => fs.writeSync(descriptor, buffer, 0, byteCount, offset))
-  }
+    const writeBuffer = byteCount < MIN_THREADED_WRITE_BYTE_COUNT ? fs.writeSync : writeInThreadPool
+    return withFile(absolutePath, size === undefined ? 'w' : 'r+', async (descriptor) => { await writeBuffer(descriptor, buffer, 0, byteCount, offset) })
+  })
 
   function writeFile (path, contents, encoding) {
     assertFreeSpace(Buffer.byteLength(contents, encoding))
     fs.writeFileSync(resolvePath(path), contents, encoding)
   }
 
-  function copyFile (fromPath, toPath) {
-    assertFreeSpace(fs.statSync(resolvePath(fromPath)).size)
-    fs.copyFileSync(resolvePath(fromPath), resolveNewPath(toPath))
-  }
-
   const operations = {
-    read,
     write,
     writeFile,
-    copyFile,
     readFile: (path, encoding) => fs.readFileSync(resolvePath(path), encoding),
+    getFSInfo: () => ({ freeSpace: deviceState.get().freeByteCount }),
     exists: (path) => fs.existsSync(resolvePath(path)),
     stat: (path) => describeEntry(resolvePath(path)),
     readDir: (path) => fs.readdirSync(resolvePath(path)).map((name) => ({ name, ...describeEntry(join(resolvePath(path), name)) })),
@@ -91,20 +115,12 @@ export function createFileSystemHost ({ deviceDirectory, deviceState }) {
     hash: (path, algorithm) => createHash(algorithm).update(fs.readFileSync(resolvePath(path))).digest('hex')
   }
 
-  // A native call settles in a later task, never in the caller's.
-  const defer = (operation) => async (...parameters) => {
-    try {
-      return operation(...parameters)
-    } finally {
-      await setImmediate()
-    }
-  }
-
   return {
     DocumentDirectoryPath: documents,
     CachesDirectoryPath: caches,
     TemporaryDirectoryPath: temporary,
-    ...Object.fromEntries(Object.entries(operations).map(([name, operation]) => [name, defer(operation)])),
+    read,
+    ...Object.fromEntries(Object.entries(operations).map(([name, operation]) => [name, enqueue(operation)])),
     ...createFileTransferHost({ resolvePath, deviceState })
   }
 }

@@ -3,23 +3,22 @@
 
 import { throwIfAborted } from '#src/audio/abort.js'
 import { pickAudio } from '#src/audio/audioDescriptor.js'
+import { getMissingByteCount } from '#src/audio/freeSpace.js'
 import { sliceTimeline } from '#src/audio/timeline.js'
 import { getWavByteCount } from '#src/audio/wav.js'
 import { listParts } from '#src/editor/editDocument.js'
 import { createSessionTimeline, isSessionEdited } from '#src/editor/editSession.js'
-import { saveEditedParts } from '#src/editor/saveEditedParts.js'
+import { isClipAtVersion, saveEditedParts } from '#src/editor/saveEditedParts.js'
 import { AppError } from '#src/errors.js'
+import { getErrorNotice } from '#src/i18n/errorMessages.js'
 import { renderTimeline } from '#src/player/renderTimeline.js'
 import { updateClip } from '#src/project/commands/clips.js'
 import { decorateName } from '#src/project/names.js'
 import { selectEditorFilePaths, sessionClosed, sessionOpened, sessionUpdated } from '#src/store/editor.js'
-import { selectProjectState } from '#src/store/projects.js'
+import { showNotice } from '#src/store/notices.js'
 
-import { getSession, pausePreview } from './editorPreview.js'
+import { getEditedClip, getSession, pausePreview } from './editorPreview.js'
 import { applyTool } from './editorTools.js'
-
-// Room for the peaks files and the database write.
-const FREE_SPACE_MARGIN_BYTE_COUNT = 20e6
 
 const librariesRetainingFiles = new WeakSet()
 
@@ -29,9 +28,9 @@ function openSession ({ store, library }, parameters) {
   store.dispatch(sessionOpened(parameters))
 }
 
-const isSessionCurrent = ({ name, audio, savedDocument }, clip) => (
-  name === clip?.name && audio.filePath === clip.filePath && savedDocument.markerFrames === clip.markerFrames
-)
+const getSavedVersion = ({ audio, savedDocument }) => ({ filePath: audio.filePath, markerFrames: savedDocument.markerFrames })
+
+const isSessionCurrent = (session, clip) => isClipAtVersion(clip, getSavedVersion(session)) && session.name === clip.name
 
 // Unsaved edits of the same clip are resumed: the user has only been to another page.
 export async function openClipEditor (services, { projectId, clipId }) {
@@ -61,12 +60,9 @@ export async function closeEditor (services) {
 }
 
 async function assertFreeSpace ({ platform }, timeline) {
-  const byteCount = getWavByteCount(timeline) + FREE_SPACE_MARGIN_BYTE_COUNT
-  const freeByteCount = await platform.device.getFreeByteCount()
-  if (freeByteCount < byteCount) {
-    throw new AppError('editor.storageFull', `Save needs ${byteCount} bytes, but ${freeByteCount} are free`, {
-      megabyteCount: Math.ceil((byteCount - freeByteCount) / 1e6)
-    })
+  const missingByteCount = await getMissingByteCount(platform, getWavByteCount(timeline))
+  if (missingByteCount > 0) {
+    throw new AppError('editor.storageFull', `Save needs ${missingByteCount} more bytes than are free`, { megabyteCount: Math.ceil(missingByteCount / 1e6) })
   }
 }
 
@@ -96,11 +92,12 @@ async function saveTake (services, options) {
 
 async function saveClip (services, options) {
   const { store, library, audioFiles, i18n } = services
-  const { session: { source: { projectId, clipId }, name, audio, editDocument, savedDocument }, filePaths } = options
+  const { session, filePaths } = options
+  const { source: { projectId, clipId }, name, editDocument, savedDocument } = session
+  const savedVersion = getSavedVersion(session)
 
-  const hasSameAudio = editDocument.segments === savedDocument.segments && editDocument.splitFrames.length === 0 &&
-    selectProjectState(store.getState(), projectId).clips[clipId]?.filePath === audio.filePath
-  if (hasSameAudio) {
+  const hasSameAudio = editDocument.segments === savedDocument.segments && editDocument.splitFrames.length === 0
+  if (hasSameAudio && isClipAtVersion(getEditedClip(services), savedVersion)) {
     await library.commitChanges({ projectId, command: updateClip, parameters: { clipId, fields: { markerFrames: editDocument.markerFrames } } })
     return
   }
@@ -115,7 +112,13 @@ async function saveClip (services, options) {
       fields: part.fields
     })
   }
-  await library.commitChanges({ projectId, command: saveEditedParts, parameters: { clipId, parts, startShiftFrameCount: editDocument.startShiftFrameCount } })
+  const parameters = { clipId, parts, savedVersion, startShiftFrameCount: editDocument.startShiftFrameCount }
+  await library.commitChanges({ projectId, command: saveEditedParts, parameters })
+
+  const clip = getEditedClip(services)
+  if (clip?.filePath !== parts[0].audio.filePath) {
+    store.dispatch(showNotice({ messageKey: clip ? 'editor.notices.changedMeanwhile' : 'editor.notices.deletedMeanwhile', values: { name } }))
+  }
 }
 
 // Closes the session on success, and keeps it on failure so that Save can be tried again.
@@ -135,7 +138,7 @@ export async function saveEdits (services, { onProgress, signal } = {}) {
     await Promise.allSettled(filePaths.map(audioFiles.removeAudio))
     store.dispatch(sessionUpdated({ isSaving: false }))
     throwIfAborted(signal)
-    if (error instanceof AppError) throw error
+    if (getErrorNotice(error).messageKey !== 'common.errors.unexpected') throw error
     throw new AppError('editor.saveFailed', `Saving the edited audio failed: ${error.message}`)
   }
   store.dispatch(sessionClosed())

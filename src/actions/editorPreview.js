@@ -2,9 +2,9 @@
 // player owns the position; otherwise it is the session's `cursorFrame`.
 
 import { msToFrames } from '#src/audio/constants.js'
-import { sliceTimeline } from '#src/audio/timeline.js'
-import { clampFrame, clampSelection, createSessionTimeline, findAdjacentStop, getPreviewRange } from '#src/editor/editSession.js'
+import { clampFrame, clampSelection, createPreviewTimeline, findAdjacentStop, getPreviewRange } from '#src/editor/editSession.js'
 import { selectEditSession, selectIsPreviewPlaying, sessionUpdated } from '#src/store/editor.js'
+import { selectProjectState } from '#src/store/projects.js'
 
 import { playTimeline, stopPlayback, updateTimeline } from './playback.js'
 
@@ -12,6 +12,12 @@ import { playTimeline, stopPlayback, updateTimeline } from './playback.js'
 const RECENT_STOP_FRAME_COUNT = msToFrames(500)
 
 export const getSession = ({ store }) => selectEditSession(store.getState())
+
+// The stored clip that the session edits. Undefined for a take, and for a clip that has been deleted.
+export function getEditedClip (services) {
+  const { projectId, clipId } = getSession(services)?.source ?? {}
+  return selectProjectState(services.store.getState(), projectId)?.clips[clipId]
+}
 
 const isPlaying = ({ store }) => selectIsPreviewPlaying(store.getState())
 
@@ -29,7 +35,7 @@ export async function playPreview (services) {
   const { range, fromFrame } = getPreviewRange(session)
   services.store.dispatch(sessionUpdated({ previewRange: range, cursorFrame: fromFrame }))
   await playTimeline(services, {
-    timeline: sliceTimeline(createSessionTimeline(session), range),
+    timeline: createPreviewTimeline({ session, range, clip: getEditedClip(services) }),
     owner: 'editor',
     startFrame: fromFrame - range.startFrame,
     isLooping: session.isLooping
@@ -47,7 +53,7 @@ export async function refreshPreview (services) {
   const session = getSession(services)
   const { range } = getPreviewRange(session)
   if (range.startFrame !== session.previewRange.startFrame || range.endFrame !== session.previewRange.endFrame) return playPreview(services)
-  await updateTimeline(services, { timeline: sliceTimeline(createSessionTimeline(session), range), isLooping: session.isLooping })
+  await updateTimeline(services, { timeline: createPreviewTimeline({ session, range, clip: getEditedClip(services) }), isLooping: session.isLooping })
 }
 
 async function updateSession (services, fields) {

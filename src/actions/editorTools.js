@@ -123,10 +123,11 @@ export async function applyTool (services, { toolId }) {
 export function toggleMarker (services) {
   const session = captureCursor(services)
   if (session.isSaving || !canToggleMarker(session)) return
-  const { cursorFrame, editDocument: { markerFrames } } = session
-  services.store.dispatch(editApplied(editInPlace(session, {
+  const { cursorFrame, pendingGainDb, editDocument: { markerFrames } } = session
+  const edit = editInPlace(session, {
     markerFrames: markerFrames.includes(cursorFrame) ? markerFrames.filter((frame) => frame !== cursorFrame) : insertFrame(markerFrames, cursorFrame)
-  })))
+  })
+  services.store.dispatch(editApplied({ ...edit, pendingGainDb }))
 }
 
 async function restoreStep (services, { steps, action }) {

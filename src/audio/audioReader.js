@@ -21,7 +21,7 @@ function clampRange ({ audio, startFrame = 0, frameCount = audio.frameCount }) {
 
 // `rebuildPeaks(filePath)` writes a complete peaks file.
 export function createAudioReader ({ files, rebuildPeaks }) {
-  const peaksChecksByKey = new Map()
+  const peaksChecksByFilePath = new Map()
 
   // Resolves with the file's size (null if it is missing) and its header (null if it is invalid).
   async function inspectFile (filePath) {
@@ -67,17 +67,24 @@ export function createAudioReader ({ files, rebuildPeaks }) {
     return (await rebuildPeaks(audio.filePath)).frameCount
   }
 
-  // The stored bins of one level that overlap the range. A peaks file is verified once, and again after a failure.
+  // A peaks file is verified once, and again after a failure or when its audio has grown, as a take's does.
+  function getPeaksFrameCount (audio) {
+    const check = peaksChecksByFilePath.get(audio.filePath)
+    if (!check || check.frameCount < audio.frameCount) {
+      peaksChecksByFilePath.set(audio.filePath, { frameCount: audio.frameCount, verifying: verifyPeaks(audio) })
+    }
+    return peaksChecksByFilePath.get(audio.filePath).verifying
+  }
+
+  // The stored bins of one level that overlap the range.
   async function readLevel ({ audio, level, startFrame, frameCount }) {
     const framesPerBin = FRAMES_PER_BIN_BY_LEVEL[level]
     const binIndex = Math.floor(startFrame / framesPerBin)
     const binCount = Math.ceil((startFrame + frameCount) / framesPerBin) - binIndex
-    const key = `${audio.filePath}:${audio.frameCount}`
-    if (!peaksChecksByKey.has(key)) peaksChecksByKey.set(key, verifyPeaks(audio))
     try {
-      return await openPeaksFile({ files, filePath: audio.filePath }).readBins({ frameCount: await peaksChecksByKey.get(key), level, binIndex, binCount })
+      return await openPeaksFile({ files, filePath: audio.filePath }).readBins({ frameCount: await getPeaksFrameCount(audio), level, binIndex, binCount })
     } catch (error) {
-      peaksChecksByKey.delete(key)
+      peaksChecksByFilePath.delete(audio.filePath)
       await assertAudioIsIntact(audio)
       throw error
     }

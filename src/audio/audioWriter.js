@@ -79,10 +79,11 @@ export async function openAudioWriter ({ files, reader, filePath, channels, exis
     let base64 = await readChunk(startFrame)
     for (let frame = startFrame; frame < endFrame; frame += chunkFrameCount) {
       throwIfAborted(signal)
+      // The read goes first, so that JavaScript receives its string during the native write.
       // Both calls settle before a failure is reported, so that no write outlives `discard`.
-      const [writeResult, readResult] = await Promise.allSettled([
-        files.writeBase64({ path: filePath, position: getEndPosition(), base64 }),
-        readChunk(frame + chunkFrameCount)
+      const [readResult, writeResult] = await Promise.allSettled([
+        readChunk(frame + chunkFrameCount),
+        files.writeBase64({ path: filePath, position: getEndPosition(), base64 })
       ])
       if (writeResult.status === 'rejected') throw writeResult.reason
       frameCount += getChunkFrameCount(frame)

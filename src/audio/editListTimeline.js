@@ -1,10 +1,12 @@
 // Turns an edit list into a timeline, smoothing each join that would click.
-// No smoothing changes the length, and a seamless join is left bit-exact.
+// No smoothing changes the length, and a seamless join is left bit-exact. So are the
+// two ends, which are not joins: a fade there would soften the attack of a trimmed note.
 
 import { getSegmentGain, positionSegments } from './editList.js'
 import { createTimeline } from './timeline.js'
 
-export const JOIN_FADE_FRAME_COUNT = 144
+const JOIN_FADE_FRAME_COUNT = 144
+const TRACK_ID = 'edit'
 
 // A smaller step in gain (-40 dB) is inaudible.
 const GAIN_TOLERANCE = 0.01
@@ -36,7 +38,7 @@ function createRegion ({ segment, startFactor, endFactor }) {
   ].filter(({ fromGain, toGain }) => fromGain !== toGain).map((ramp) => ({ ...ramp, frameCount: fadeFrameCount, curve: 'linear' }))
 
   return {
-    trackId: 'edit',
+    trackId: TRACK_ID,
     filePath: audio.filePath,
     channels: audio.channels,
     peakAmplitude: audio.peakAmplitude,
@@ -48,12 +50,12 @@ function createRegion ({ segment, startFactor, endFactor }) {
   }
 }
 
-export function createEditListTimeline ({ segments, channels }) {
+export function createEditListTimeline ({ segments, channels, track }) {
   const joins = segments.slice(1).map((right, index) => getJoinFactors(segments[index], right))
   const regions = positionSegments(segments).map((segment, index) => createRegion({
     segment,
     startFactor: joins[index - 1]?.rightFactor ?? 1,
     endFactor: joins[index]?.leftFactor ?? 1
   }))
-  return createTimeline({ regions, channels })
+  return createTimeline({ regions, channels, tracks: { [TRACK_ID]: track } })
 }

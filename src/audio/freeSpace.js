@@ -1,4 +1,4 @@
-// The free-space check that precedes an import or an export.
+// The free-space check that precedes an import, an export or the Editor's Save.
 
 import { AppError } from '#src/errors.js'
 import { formatByteCount } from '#src/formatting/quantities.js'
@@ -6,10 +6,11 @@ import { formatByteCount } from '#src/formatting/quantities.js'
 // For peaks, the database and the system's own writes meanwhile.
 const MARGIN_BYTE_COUNT = 20e6
 
-export async function requireFreeSpace ({ device }, byteCount) {
-  const freeByteCount = await device.getFreeByteCount()
-  const missingByteCount = byteCount + MARGIN_BYTE_COUNT - freeByteCount
+export const getMissingByteCount = async ({ device }, byteCount) => Math.max(0, byteCount + MARGIN_BYTE_COUNT - await device.getFreeByteCount())
+
+export async function requireFreeSpace (platform, byteCount) {
+  const missingByteCount = await getMissingByteCount(platform, byteCount)
   if (missingByteCount > 0) {
-    throw new AppError('transfer.notEnoughSpace', `${byteCount} bytes are needed and ${freeByteCount} are free`, { size: formatByteCount(missingByteCount) })
+    throw new AppError('transfer.notEnoughSpace', `Writing ${byteCount} bytes needs ${missingByteCount} more than are free`, { size: formatByteCount(missingByteCount) })
   }
 }

@@ -8,8 +8,7 @@ export const FRAMES_PER_BIN_BY_LEVEL = [256, 4096, 65536]
 export const FINE_FRAMES_PER_BIN = FRAMES_PER_BIN_BY_LEVEL[0]
 export const LEVEL_RATIO = 16
 
-// Reduces each `groupLength` values to one pair; the last group may be shorter.
-// `values` are samples, or the pairs of a finer level.
+// Reduces each `groupLength` samples to one pair; the last group may be shorter.
 export function reducePeaks (values, groupLength) {
   const valueCount = values.length
   const peaks = new Int16Array(2 * Math.ceil(valueCount / groupLength))
@@ -30,21 +29,45 @@ export function reducePeaks (values, groupLength) {
   return peaks
 }
 
+// One Int32 for each pair, which halves the array accesses: the minimum is its low half and the maximum its high half.
+const viewAsPairs = (peaks) => new Int32Array(peaks.buffer, peaks.byteOffset, peaks.length / 2)
+
+// Reduces the pairs of one level to those of the next.
+export function reduceLevel (peaks) {
+  const pairs = viewAsPairs(peaks)
+  const pairCount = pairs.length
+  const reducedPairs = new Int32Array(Math.ceil(pairCount / LEVEL_RATIO))
+  let reducedIndex = 0
+  let index = 0
+  while (index < pairCount) {
+    const endIndex = index + LEVEL_RATIO < pairCount ? index + LEVEL_RATIO : pairCount
+    // Both keep their value in the high half, which decides an Int32 comparison.
+    let highest = pairs[index]
+    let lowest = highest << 16
+    for (index++; index < endIndex; index++) {
+      const pair = pairs[index]
+      if (pair > highest) highest = pair
+      if (pair << 16 < lowest) lowest = pair << 16
+    }
+    reducedPairs[reducedIndex++] = highest >> 16 << 16 | lowest >>> 16
+  }
+  return new Int16Array(reducedPairs.buffer)
+}
+
 // The union of each bin with the next: the bounds of bins that straddle two source bins.
 export function mergeAdjacentPeaks (peaks) {
-  const valueCount = peaks.length - 2
-  const merged = new Int16Array(valueCount)
-  let minimum = peaks[0]
-  let maximum = peaks[1]
-  for (let index = 0; index < valueCount; index += 2) {
-    const nextMinimum = peaks[index + 2]
-    const nextMaximum = peaks[index + 3]
-    merged[index] = minimum < nextMinimum ? minimum : nextMinimum
-    merged[index + 1] = maximum > nextMaximum ? maximum : nextMaximum
-    minimum = nextMinimum
-    maximum = nextMaximum
+  const pairs = viewAsPairs(peaks)
+  const mergedCount = pairs.length - 1
+  const mergedPairs = new Int32Array(mergedCount)
+  let pair = pairs[0]
+  for (let index = 0; index < mergedCount; index++) {
+    const nextPair = pairs[index + 1]
+    const highest = pair > nextPair ? pair : nextPair
+    const lowest = pair << 16 < nextPair << 16 ? pair : nextPair
+    mergedPairs[index] = highest >> 16 << 16 | lowest & 0xFFFF
+    pair = nextPair
   }
-  return merged
+  return new Int16Array(mergedPairs.buffer)
 }
 
 // Maps `frameCount` frames, starting `startFrame` frames into `values`, onto

@@ -13,7 +13,7 @@ import { viewAsInt16 } from './samples.js'
 const HEADER_BYTE_COUNT = 8
 const BIN_BYTE_COUNT = 4
 
-export const getBinCount = ({ frameCount, level }) => Math.ceil(frameCount / FRAMES_PER_BIN_BY_LEVEL[level])
+const getBinCount = ({ frameCount, level }) => Math.ceil(frameCount / FRAMES_PER_BIN_BY_LEVEL[level])
 
 function getBinPosition ({ frameCount, level, binIndex }) {
   let precedingBinCount = binIndex

@@ -3,7 +3,7 @@
 // Its methods must not run concurrently.
 
 import {
-  concatenateInt16, FINE_FRAMES_PER_BIN, FRAMES_PER_BIN_BY_LEVEL, LEVEL_RATIO, reducePeaks, resamplePeaks, selectPeakLevel
+  concatenateInt16, FINE_FRAMES_PER_BIN, FRAMES_PER_BIN_BY_LEVEL, LEVEL_RATIO, reduceLevel, reducePeaks, resamplePeaks, selectPeakLevel
 } from './peaks.js'
 import { openPeaksFile } from './peaksFile.js'
 import { THUMBNAIL_BIN_COUNT } from './thumbnail.js'
@@ -11,8 +11,6 @@ import { THUMBNAIL_BIN_COUNT } from './thumbnail.js'
 // About 11 seconds: the most that has to be rescanned after the process is killed.
 const FLUSH_BIN_COUNT = 2048
 const RESTORE_BIN_COUNT = 65536
-
-const reduceLevel = (peaks) => reducePeaks(peaks, 2 * LEVEL_RATIO)
 
 export function createPeaksWriter ({ files, filePath, channels }) {
   const peaksFile = openPeaksFile({ files, filePath })

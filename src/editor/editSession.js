@@ -6,6 +6,8 @@ import { MAX_MARKER_COUNT } from '@riffatlas/functions/shared/entities.js'
 import { dbToGain, msToFrames } from '#src/audio/constants.js'
 import { applyGain, getChannelCount, getFrameCount } from '#src/audio/editList.js'
 import { createEditListTimeline } from '#src/audio/editListTimeline.js'
+import { createClipTimeline } from '#src/audio/projectTimelines.js'
+import { createTrack, sliceTimeline } from '#src/audio/timeline.js'
 
 import { findWholeBars } from './barGrid.js'
 import { clamp } from './viewport.js'
@@ -89,9 +91,16 @@ export function getOutputChannelCount ({ source, audio }, segments) {
   return source.type === 'take' ? audio.channels : Math.max(audio.channels, getChannelCount(segments))
 }
 
-export function createSessionTimeline (session) {
+// Save renders this without a `track`, because volume and effects are never written into the audio.
+export function createSessionTimeline (session, track) {
   const segments = getPreviewSegments(session)
-  return createEditListTimeline({ segments, channels: getOutputChannelCount(session, segments) })
+  return createEditListTimeline({ segments, track, channels: getOutputChannelCount(session, segments) })
+}
+
+// The preview sounds as the clip does on the map. It keeps the clip's master gain, so that a change of gain is heard in full.
+export function createPreviewTimeline ({ session, range, clip }) {
+  const timeline = sliceTimeline(createSessionTimeline(session, clip && createTrack(clip)), range)
+  return clip ? { ...timeline, masterGain: createClipTimeline({ clip }).masterGain } : timeline
 }
 
 // Play covers the selection. A playhead outside it plays on to the end, unless the selection loops.

@@ -5,6 +5,8 @@
 import { createFileTransfers } from './fileTransfers.js'
 
 const FILE_URL_PREFIX = 'file://'
+// iOS refuses writes before its reported free space reaches 0.
+const FULL_DISK_BYTE_COUNT = 20e6
 
 export function createFiles ({ loadFileSystem, loadBase64 }) {
   function getAbsolutePath (path) {
@@ -48,26 +50,23 @@ export function createFiles ({ loadFileSystem, loadBase64 }) {
     byteCount === 0 ? '' : loadFileSystem().read(getAbsolutePath(path), byteCount, position, 'base64')
   )
 
-  const writeBase64 = async ({ path, position, base64 }) => loadFileSystem().write(getAbsolutePath(path), base64, position, 'base64')
+  // On iOS the library reports every failed write as ENOENT, so a full disk is recognised by its free space.
+  async function throwWriteError (error) {
+    const isDiskFull = error.code === 'ENOENT' && (await loadFileSystem().getFSInfo()).freeSpace < FULL_DISK_BYTE_COUNT
+    throw isDiskFull ? Object.assign(new Error(`ENOSPC: the disk is full (${error.message})`), { code: 'ENOSPC' }) : error
+  }
+
+  const writeBase64 = async ({ path, position, base64 }) => loadFileSystem().write(getAbsolutePath(path), base64, position, 'base64').catch(throwWriteError)
 
   async function remove (path) {
     if (await exists(path)) await loadFileSystem().unlink(getAbsolutePath(path))
   }
 
-  // iOS refuses an existing destination.
-  async function prepareDestination (toPath) {
-    await makeParentDirectory(toPath)
-    await remove(toPath)
-  }
-
   async function move ({ fromPath, toPath }) {
-    await prepareDestination(toPath)
+    await makeParentDirectory(toPath)
+    // iOS refuses an existing destination.
+    await remove(toPath)
     await loadFileSystem().moveFile(getAbsolutePath(fromPath), getAbsolutePath(toPath))
-  }
-
-  async function copy ({ fromPath, toPath }) {
-    await prepareDestination(toPath)
-    await loadFileSystem().copyFile(getAbsolutePath(fromPath), getAbsolutePath(toPath))
   }
 
   return {
@@ -84,11 +83,9 @@ export function createFiles ({ loadFileSystem, loadBase64 }) {
     readBytes: async (range) => decodeBase64(await readBase64(range)),
     writeBase64,
     writeBytes: ({ path, position, bytes }) => writeBase64({ path, position, base64: encodeBase64(bytes) }),
-    appendBase64: ({ path, base64 }) => writeBase64({ path, position: -1, base64 }),
     readText: async (path) => loadFileSystem().readFile(getAbsolutePath(path), 'utf8'),
-    writeText: async ({ path, text }) => loadFileSystem().writeFile(getAbsolutePath(path), text, 'utf8'),
+    writeText: async ({ path, text }) => loadFileSystem().writeFile(getAbsolutePath(path), text, 'utf8').catch(throwWriteError),
     move,
-    copy,
     remove,
     hashMd5: async (path) => loadFileSystem().hash(getAbsolutePath(path), 'md5'),
     ...createFileTransfers({ loadFileSystem, getAbsolutePath })

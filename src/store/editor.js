@@ -34,13 +34,15 @@ function createSession ({ source, name, audio, tempo, markerFrames }) {
 }
 
 // An edit that moves audio selects all of it, unless it names a selection.
-function applyEdit (session, { editDocument, isInPlace, selection = { startFrame: 0, endFrame: getFrameCount(editDocument.segments) }, cursorFrame }) {
+function applyEdit (session, edit) {
+  const { editDocument, isInPlace, cursorFrame, pendingGainDb = null } = edit
+  const selection = edit.selection ?? { startFrame: 0, endFrame: getFrameCount(editDocument.segments) }
   return {
     editDocument,
     ...isInPlace ? {} : { selection, cursorFrame: cursorFrame ?? selection.startFrame },
     undoSteps: [...session.undoSteps, takeSnapshot(session)].slice(-MAX_UNDO_STEP_COUNT),
     redoSteps: [],
-    pendingGainDb: null
+    pendingGainDb
   }
 }
 

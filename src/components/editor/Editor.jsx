@@ -53,7 +53,9 @@ export function Editor ({ session, onLeave }) {
     onLeave()
   }
 
+  // A link can ask to leave while Save is running.
   function handleDiscard () {
+    progressProps.onCancel()
     runAction(closeEditor)
     confirmLeave()
   }

@@ -8,7 +8,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 export function getAdjustableProps ({ label, frame, totalFrameCount, onNudge }) {
   return {
     accessible: true,
-    role: 'slider',
+    // On iOS, `role: 'slider'` does not set the trait that enables VoiceOver's swipes.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': 100,

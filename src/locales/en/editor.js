@@ -66,7 +66,9 @@ export default {
     copied: 'Copied. Paste it at the playhead, here or in another clip.',
     split_one: 'Save will make {{count}} clip.',
     split_other: 'Save will make {{count}} chained clips.',
-    noSilence: 'There is no silence at either end.'
+    noSilence: 'There is no silence at either end.',
+    changedMeanwhile: '“{{name}}” was changed while you were editing, so your version is a new clip beside it.',
+    deletedMeanwhile: '“{{name}}” was deleted while you were editing, so your version is a new clip.'
   },
   errors: {
     audioMissing: 'This clip’s audio is not on this device.',

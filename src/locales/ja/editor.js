@@ -64,7 +64,9 @@ export default {
   notices: {
     copied: 'コピーしました。ほかのクリップにもペーストできます。',
     split_other: '保存すると、つながった{{count}}個のクリップになります。',
-    noSilence: '前後に無音はありません。'
+    noSilence: '前後に無音はありません。',
+    changedMeanwhile: '編集中に「{{name}}」が変更されたため、隣に新しいクリップとして保存しました。',
+    deletedMeanwhile: '編集中に「{{name}}」が削除されたため、新しいクリップとして保存しました。'
   },
   errors: {
     audioMissing: 'このクリップの音声がこの端末にありません。',

@@ -37,6 +37,16 @@ describe('reading', () => {
     expect([peaks.indexOf(32767), peaks.lastIndexOf(32767)]).toEqual([2 * binIndex + 1, 2 * binIndex + 1])
   })
 
+  test('reads the peaks of an earlier version of a file that has grown', async () => {
+    const writer = await audioFiles.createWriter({ channels: 1 })
+    await writer.appendSamples(new Int16Array(8192).fill(100))
+    const earlierAudio = await writer.finish()
+    await audioFiles.readPeaks({ audio: earlierAudio, binCount: 1 })
+    await writer.appendSamples(new Int16Array(8192).fill(200))
+    await audioFiles.readPeaks({ audio: await writer.finish(), binCount: 1 })
+    expect([...await audioFiles.readPeaks({ audio: earlierAudio, binCount: 1 })]).toEqual([100, 100])
+  })
+
   test('rebuilds a missing peaks file', async () => {
     const audio = await seedImpulse({ frameCount: 1024, impulseFrame: 600 })
     rmSync(getPath(audio.filePath.replace('.wav', '.peaks')))

@@ -95,7 +95,7 @@ test('shows only the tools of the layout, in its order', async () => {
 
 test('a screen reader can move a selection handle', async () => {
   await renderEditor()
-  const handle = await screen.findByRole('slider', { name: 'Selection end' })
+  const handle = await screen.findByRole('adjustable', { name: 'Selection end' })
   await act(async () => fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }))
   expect(handle).toHaveAccessibilityValue({ text: '0:03.990' })
 })

@@ -40,6 +40,15 @@ test('refuses a path that leaves its directory', async () => {
   await expect(files.remove('projects/../a.txt')).rejects.toThrow('path must not contain a ".." segment')
 })
 
+test.each(['ios', 'android'])('reports a write to a full disk as ENOSPC on %s', async (os) => {
+  const { platform } = await createTestDevice({ state: { os, freeByteCount: 0 } })
+  await expect(platform.files.writeBase64({ path: 'b.wav', position: 0, base64: 'AAAA' })).rejects.toMatchObject({ code: 'ENOSPC' })
+})
+
+test('reports a write to a missing directory as ENOENT', async () => {
+  await expect(files.writeText({ path: 'missing/b.txt', text: 'riff' })).rejects.toMatchObject({ code: 'ENOENT' })
+})
+
 test('uploads a file as the body of a PUT request', async () => {
   const url = await startServer(async (request, response) => response.end(`${request.method} ${request.headers['content-type']} ${await text(request)}`))
   expect(await files.upload({ path: 'a.txt', url, contentType: 'audio/wav' })).toEqual({ statusCode: 200, body: 'PUT audio/wav リフ' })

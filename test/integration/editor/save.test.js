@@ -1,10 +1,10 @@
-import { seedChain, seedClip, seedLayerGroup } from '#dev/seed.js'
+import { seedAudio, seedChain, seedClip, seedLayerGroup } from '#dev/seed.js'
 import { openClipEditor, saveEdits } from '#src/actions/editor.js'
 import { getSession, moveCursor } from '#src/actions/editorPreview.js'
 import { applyTool, toggleMarker } from '#src/actions/editorTools.js'
 import { playChain, playLayerGroup } from '#src/actions/playback.js'
 import { getChainClipIds } from '#src/project/chain.js'
-import { deleteClips } from '#src/project/commands/clips.js'
+import { deleteClips, replaceClipAudio, updateClip } from '#src/project/commands/clips.js'
 import { capturePlayback } from '#test/support/playback.js'
 
 import { applyToRange, findFirstDifference, getProjectState, openSeededClip, readStoredSamples } from './support/editing.js'
@@ -94,6 +94,60 @@ test('keeps the edit as a new clip when the original was deleted meanwhile', asy
   await services.library.commitChanges({ projectId, command: deleteClips, parameters: { clipIds: [clip.id] } })
   await saveEdits(services)
   expect(Object.values(getProjectState(services, projectId).clips)).toMatchObject([{ name: 'Riff', frameCount: 9000 }])
+})
+
+test('says that the original was deleted meanwhile', async () => {
+  const { services, projectId, clip } = await openSeededClip()
+  await applyToRange(services, 'trim', 0, 9000)
+  await services.library.commitChanges({ projectId, command: deleteClips, parameters: { clipIds: [clip.id] } })
+  await saveEdits(services)
+  expect(services.store.getState().notices.current).toMatchObject({ messageKey: 'editor.notices.deletedMeanwhile', values: { name: 'Riff' } })
+})
+
+describe('after a collaborator has replaced the audio', () => {
+  async function saveAfterReplacement () {
+    const app = await openSeededClip({ fields: { gainDb: -6, lyricsText: 'La' } })
+    const { services, projectId, clip } = app
+    await applyToRange(services, 'trim', 0, 9000)
+    const audio = await services.audioFiles.moveIntoProject({ audio: await seedAudio(services, { frameCount: 500 }), projectId })
+    await services.library.commitChanges({ projectId, command: replaceClipAudio, parameters: { clipId: clip.id, audio } })
+    await saveEdits(services)
+    return app
+  }
+
+  test('keeps both versions on the map', async () => {
+    const { services, projectId, clip } = await saveAfterReplacement()
+    expect(Object.values(getProjectState(services, projectId).clips)).toMatchObject([
+      { id: clip.id, frameCount: 500 }, { name: 'Riff', frameCount: 9000, gainDb: -6, lyricsText: 'La' }
+    ])
+  })
+
+  test('says that the edit became a new clip', async () => {
+    const { services } = await saveAfterReplacement()
+    expect(services.store.getState().notices.current).toMatchObject({ messageKey: 'editor.notices.changedMeanwhile' })
+  })
+})
+
+test('keeps the markers that a collaborator added meanwhile', async () => {
+  const { services, projectId, clip } = await openSeededClip()
+  toggleMarker(services)
+  await services.library.commitChanges({ projectId, command: updateClip, parameters: { clipId: clip.id, fields: { markerFrames: [700] } } })
+  await saveEdits(services)
+  expect(Object.values(getProjectState(services, projectId).clips)).toMatchObject([{ markerFrames: [700] }, { markerFrames: [0] }])
+})
+
+test('does not write the volume of the clip into its audio', async () => {
+  const { device, services, clip, readClipSamples } = await openSeededClip({ fields: { gainDb: -6 } })
+  await applyToRange(services, 'trim', 0, 9000)
+  await saveEdits(services)
+  expect(findFirstDifference(readClipSamples(), readStoredSamples(device, clip).subarray(0, 9000))).toBe(-1)
+})
+
+test('names a disk that fills up during the write', async () => {
+  const { device, services } = await openSeededClip()
+  await splitAt(services, 12000)
+  const saving = saveEdits(services, { onProgress: () => device.state.set({ freeByteCount: 0 }) })
+  await expect(saving).rejects.toMatchObject({ code: 'ENOSPC' })
 })
 
 test('resumes unsaved edits when the same clip is opened again', async () => {

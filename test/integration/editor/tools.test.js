@@ -5,6 +5,7 @@ import {
 } from '#src/actions/editorPreview.js'
 import { applyTool, toggleMarker } from '#src/actions/editorTools.js'
 import { readEditListPeaks } from '#src/audio/editListPeaks.js'
+import { NEUTRAL_EFFECTS } from '#src/audio/effects.js'
 import { getSessionFrameCount } from '#src/editor/editSession.js'
 import { advancePlayback, capturePlayback } from '#test/support/playback.js'
 
@@ -151,6 +152,27 @@ describe('the preview', () => {
     await playPreview(app.services)
     const [left] = await capturePlayback(app, { frameCount: 12000 })
     expect([left[1000], left[9000], left[11000]].map((sample) => Math.round(sample * 100))).toEqual([11, 19, 0])
+  })
+
+  test('has the volume of the clip', async () => {
+    const app = await openSeededClip({ getSample: () => 0.5, fields: { gainDb: -6 } })
+    await playPreview(app.services)
+    const [left] = await capturePlayback(app, { frameCount: 6000 })
+    expect(left[5000]).toBeCloseTo(0.25, 2)
+  })
+
+  test('has the effects of the clip', async () => {
+    const app = await openSeededClip({ getSample: () => 0.5, fields: { effects: { ...NEUTRAL_EFFECTS, pan: 1 } } })
+    await playPreview(app.services)
+    const [left, right] = await capturePlayback(app, { frameCount: 6000 })
+    expect([left[5000], right[5000]].map((sample) => Math.round(Math.abs(sample) * 100))).toEqual([0, 71])
+  })
+
+  test('keeps the gain that is being adjusted when a marker is added', async () => {
+    const { services } = await openSeededClip()
+    await setPendingGain(services, { gainDb: -6 })
+    toggleMarker(services)
+    expect(getSession(services).pendingGainDb).toBe(-6)
   })
 
   test('loops the selection', async () => {
