@@ -4,7 +4,7 @@ import { basename, join } from 'node:path'
 import { seedChain, seedLayerGroup } from '#dev/seed.js'
 import { setPlaysWithChain } from '#src/project/commands/layers.js'
 import { createConstant, createEffects, createNoise, createProjectApp, getLargestDifference, getPeak } from '#test/integration/player/support.js'
-import { createExportApp, getWavSamples, probeAudio, readArchive, runExport, writeFixture } from './support.js'
+import { createExportApp, createImportApp, getWavSamples, probeAudio, readArchive, runExport, writeFixture } from './support.js'
 
 const TEMPO = { bpm: 96, beatsPerBar: 4, downbeatFrame: 0 }
 
@@ -30,8 +30,12 @@ async function exportSong () {
   await playGroupWithChain(app, { chainedClipIds: [verseId, chorusId], layeredClipIds: [chorusId, padId] })
   const ratios = []
   const { path } = await runExport(app, { scope: 'project', format: 'aac', onProgress: (ratio) => ratios.push(ratio) })
-  return { app, path, ratios, archive: readArchive(path) }
+  return { clipIds: app.clipIds, path, ratios, archive: readArchive(path) }
 }
+
+// Several tests read one export.
+let songExport
+const getSongExport = () => (songExport ??= exportSong())
 
 function getStemResidual (archive) {
   const readSamples = (pattern) => Object.keys(archive).filter((name) => pattern.test(name)).map((name) => getWavSamples(archive[name]))
@@ -43,7 +47,7 @@ function getStemResidual (archive) {
 
 describe('the whole project', () => {
   test('has the mix, stems, clips, lyrics and map, named with order and tempo', async () => {
-    const { path, archive } = await exportSong()
+    const { path, archive } = await getSongExport()
 
     expect([basename(path), ...Object.keys(archive)]).toEqual([
       'Song.zip',
@@ -56,7 +60,8 @@ describe('the whole project', () => {
   })
 
   test('has audio that ffprobe reads, with the longer layer and its reverb tail in the mix and every stem', async () => {
-    const { app, archive } = await exportSong()
+    const { archive } = await getSongExport()
+    const app = await createImportApp()
 
     const frameCounts = Object.keys(archive).filter((name) => name.endsWith('.wav')).map((name) => probeAudio(writeFixture(app, 'entry', archive[name])).frameCount)
 
@@ -64,15 +69,15 @@ describe('the whole project', () => {
   })
 
   test('has stems that sum to the mix within rounding', async () => {
-    expect(getStemResidual((await exportSong()).archive)).toBeLessThanOrEqual(2)
+    expect(getStemResidual((await getSongExport()).archive)).toBeLessThanOrEqual(2)
   })
 
   test('has the lyrics in playing order', async () => {
-    expect(readText((await exportSong()).archive['Lyrics.txt'])).toBe('[Verse] x2\nAm F\n\n[サビ]\nC G\n港の灯り\n\n[Sketch]\nla la\n')
+    expect(readText((await getSongExport()).archive['Lyrics.txt'])).toBe('[Verse] x2\nAm F\n\n[サビ]\nC G\n港の灯り\n\n[Sketch]\nla la\n')
   })
 
   test('describes the map in project.json, by paths inside the archive', async () => {
-    const { app: { clipIds: [, chorusId, verseId, padId] }, archive } = await exportSong()
+    const { clipIds: [, chorusId, verseId, padId], archive } = await getSongExport()
 
     expect(JSON.parse(readText(archive['project.json']))).toMatchObject({
       name: 'Song',
@@ -89,7 +94,7 @@ describe('the whole project', () => {
   })
 
   test('reports progress that only rises, up to 1', async () => {
-    const { ratios } = await exportSong()
+    const { ratios } = await getSongExport()
 
     expect(ratios).toEqual([...ratios].sort((first, second) => first - second))
     expect(ratios.at(-1)).toBe(1)
