@@ -28,7 +28,6 @@ const DEFAULT_VALUES = {
   clipboardText: '',
   isKeptAwake: false,
   hapticTypes: [],
-  openedUrls: [],
   settingsOpenCount: 0
 }
 

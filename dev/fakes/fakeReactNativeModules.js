@@ -13,7 +13,6 @@ export function createFakeAppState ({ deviceState }) {
 export function createFakeLinking ({ deviceState }) {
   return {
     getInitialURL: async () => deviceState.get().initialUrl,
-    openURL: async (url) => deviceState.set({ openedUrls: [...deviceState.get().openedUrls, url] }),
     addEventListener: (type, listener) => ({ remove: deviceState.on('url', (url) => listener({ url })) })
   }
 }

@@ -21,11 +21,6 @@ export function formatDuration (frameCount) {
   return formatSeconds(frameCount > 0 ? Math.max(1, Math.round(frameCount / SAMPLE_RATE)) : 0)
 }
 
-export function formatDurationMs (durationMs) {
-  'worklet'
-  return formatDuration(durationMs * SAMPLE_RATE / 1000)
-}
-
 /** Rounds down, as a running clock does. */
 export function formatPosition (frameCount) {
   'worklet'

@@ -1,9 +1,8 @@
-// Incoming riffatlas:// URLs, and URLs opened in other apps.
+// Incoming riffatlas:// URLs.
 
 export function createLinks ({ loadLinking }) {
   return {
     getInitialUrl: () => loadLinking().getInitialURL(),
-    openUrl: (url) => loadLinking().openURL(url),
     subscribe (listener) {
       const subscription = loadLinking().addEventListener('url', ({ url }) => listener(url))
       return () => subscription.remove()

@@ -160,7 +160,7 @@ test("a notice's button runs its callback", async () => {
   const onPress = jest.fn()
   await renderShell(function NoticePage () {
     const showNotice = useShowNotice()
-    return <Button label='Run' onPress={() => showNotice({ messageKey: 'common.done', action: { labelKey: 'common.undo', onPress } })} />
+    return <Button label='Run' onPress={() => showNotice({ messageKey: 'common.ok', action: { labelKey: 'common.undo', onPress } })} />
   })
   await pressButton('Run')
 
