@@ -66,8 +66,6 @@ export async function playLayerGroup (services, { projectId, groupId, startFrame
 
 export const pausePlayback = ({ player }) => player.pause()
 
-export const resumePlayback = ({ player }) => player.resume()
-
 export const stopPlayback = ({ player }) => player.stop()
 
 export const seekPlayback = ({ player }, { positionFrame }) => player.seek(positionFrame)

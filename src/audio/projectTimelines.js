@@ -13,14 +13,16 @@ const BAR_TOLERANCE_BEAT_COUNT = 1 / 4
 
 export const isAudioAvailable = ({ clip, unavailableFilePaths }) => Boolean(clip.filePath) && !unavailableFilePaths[clip.filePath]
 
-const createClipRegion = ({ clip, startFrame }) => ({
+const createClipRegion = ({ clip, startFrame, ramps = [], crossfadeFrameCount = 0 }) => ({
   trackId: clip.id,
   filePath: clip.filePath,
   channels: clip.channels,
   peakAmplitude: clip.peakAmplitude,
   sourceStartFrame: 0,
   frameCount: clip.frameCount,
-  startFrame
+  startFrame,
+  ramps,
+  crossfadeFrameCount
 })
 
 // A muted layer keeps its region, so that unmuting is a gain change and the group's length stays the same.
@@ -96,7 +98,7 @@ function layOutChain ({ clips, crossfadeMs }) {
       createFadeOut({ startFrame: clip.frameCount - crossfadeFrameCount, frameCount: crossfadeFrameCount, curve: 'equalPower' })
     ].filter((ramp) => ramp.frameCount > 0)
     const endFrame = startFrame + clip.frameCount - crossfadeFrameCount
-    regions.push({ ...createClipRegion({ clip, startFrame }), ramps, crossfadeFrameCount })
+    regions.push(createClipRegion({ clip, startFrame, ramps, crossfadeFrameCount }))
     segments.push({ clipId: clip.id, repeatIndex, chainIndex, startFrame, endFrame })
     startFrame = endFrame
     fadeInFrameCount = crossfadeFrameCount

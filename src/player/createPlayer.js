@@ -4,7 +4,9 @@
 // Events: 'change' (status, timeline or position changed), 'progress' (from the audio clock, at least once a second),
 // 'unavailableAudio' (filePath), 'error' (error).
 
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import mitt from 'mitt'
+
 import { msToFrames } from '#src/audio/constants.js'
 import { mapPosition } from '#src/audio/timeline.js'
 import { createLiveReverb } from './liveReverb.js'
@@ -14,8 +16,8 @@ import { getTrackGraphKey } from './trackGraph.js'
 // The time that a replacement stream has to load its first window while the previous stream keeps playing.
 const HANDOVER_LEAD_FRAME_COUNT = msToFrames(120)
 
-const getStructureKey = ({ regions, tracks, frameCount, tailFrameCount, loop }) =>
-  JSON.stringify([regions, frameCount, tailFrameCount, loop, Object.values(tracks).map(getTrackGraphKey)])
+const getStructureKey = weakMapMemoize(({ regions, tracks, frameCount, tailFrameCount, loop }) =>
+  JSON.stringify([regions, frameCount, tailFrameCount, loop, Object.values(tracks).map(getTrackGraphKey)]))
 
 export function createPlayer ({ platform: { audioOutput }, audioFiles, library }) {
   const emitter = mitt()

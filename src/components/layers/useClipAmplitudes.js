@@ -4,16 +4,17 @@
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 
+import { getAmplitudes } from '#src/audio/peaks.js'
 import { decodeThumbnail } from '#src/audio/thumbnail.js'
 import { useServices } from '#src/hooks/useServices.js'
 
 // The resolution is fixed, so that a change of scale reads nothing. Bars are merged from these bins.
 const BIN_COUNT = 400
 
-function toAmplitudes (peaks) {
-  const magnitudes = Array.from({ length: peaks.length / 2 }, (_, index) => Math.max(-peaks[2 * index], peaks[2 * index + 1]))
-  const largestMagnitude = Math.max(1, ...magnitudes)
-  return magnitudes.map((magnitude) => magnitude / largestMagnitude)
+function normalizePeaks (peaks) {
+  const amplitudes = getAmplitudes(peaks)
+  const largestAmplitude = Math.max(...amplitudes) || 1
+  return amplitudes.map((amplitude) => amplitude / largestAmplitude)
 }
 
 export function useClipAmplitudes (clip, { isEnabled }) {
@@ -21,7 +22,7 @@ export function useClipAmplitudes (clip, { isEnabled }) {
   const thumbnail = useMemo(() => decodeThumbnail(clip.thumbnailPeaks), [clip.thumbnailPeaks])
   const { data } = useQuery({
     queryKey: ['clipAmplitudes', clip.filePath],
-    queryFn: async () => toAmplitudes(await audioFiles.readPeaks({ audio: clip, binCount: BIN_COUNT })),
+    queryFn: async () => normalizePeaks(await audioFiles.readPeaks({ audio: clip, binCount: BIN_COUNT })),
     enabled: isEnabled,
     // An audio file is immutable, and reading it needs no network.
     staleTime: Infinity,

@@ -54,7 +54,9 @@ export function Transport ({ projectId, groupId, hasBottomInset = false }) {
   const isPlaying = isActive && playback.status === 'playing'
   const canSwitchSource = isActive && timeline !== offeredTimeline && offeredTimeline.regions.length > 0
   const { title, detail, clips } = describeTransport(t, { projectState, source, timeline, isActive, clockFrame, segmentFrame: isActive ? playback.segmentFrame : 0 })
-  const lyricsText = isActive && clips.map((clip) => clip.lyricsText).find(Boolean)
+  // In a chain, the lyrics may be on a layer that the current clip brings in.
+  const soundingClips = playback.soundingClipIds.map((clipId) => projectState.clips[clipId])
+  const lyricsText = isActive && [...clips, ...soundingClips].map((clip) => clip?.lyricsText).find(Boolean)
 
   return (
     <DisplayPanel hasBottomInset={hasBottomInset} style={styles.panel}>

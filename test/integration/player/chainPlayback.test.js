@@ -2,7 +2,7 @@ import { rm, truncate, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import {
-  checkProjectAudio, pausePlayback, playChain, playClip, resumePlayback, seekPlayback, setLoop, toggleClip
+  checkProjectAudio, pausePlayback, playChain, playClip, seekPlayback, setLoop, toggleClip, togglePause
 } from '#src/actions/playback.js'
 import { deleteClips, moveClips, updateClip } from '#src/project/commands/clips.js'
 import { selectIsAudioUnavailable } from '#src/store/playback.js'
@@ -142,7 +142,7 @@ describe('a clip', () => {
 
     pausePlayback(app.services)
     await advancePlayback(app, { durationMs: 500 })
-    await resumePlayback(app.services)
+    await togglePause(app.services)
     const [resumed] = await capturePlayback(app, { durationMs: 500 })
 
     const [whole] = await getPlayedSamples(app, { startFrame: 0, frameCount: app.controls.getCurrentFrame() })

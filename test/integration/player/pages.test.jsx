@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { paths } from '#src/paths.js'
+import { chainClips } from '#src/project/commands/chain.js'
 import { deleteClips, updateClip } from '#src/project/commands/clips.js'
+import { setPlaysWithChain } from '#src/project/commands/layers.js'
 import { defineCommand } from '#src/project/defineCommand.js'
 import { purchasesChanged } from '#src/store/purchases.js'
 import { advancePlayback, capturePlayback } from '#test/support/playback.js'
@@ -49,6 +51,19 @@ describe('the transport', () => {
 
     expect(screen.getByText('Chain 2 of 3 · 0:03 / 0:09')).toBeOnTheScreen()
     expect(screen.getByText('Harbour lights')).toBeOnTheScreen()
+  })
+
+  test('shows the lyrics of a layer that plays with the chain', async () => {
+    async function prepare ({ commit, clipIds, groupId }) {
+      await commit(chainClips, { fromClipId: clipIds[0], toClipId: clipIds[1] })
+      await commit(setPlaysWithChain, { layerGroupId: groupId, playsWithChain: true })
+      await commit(updateClip, { clipId: clipIds[2], fields: { lyricsText: 'Harbour lights' } })
+    }
+    await openPage({ getPath: paths.map, isLayered: true, prepare })
+
+    await pressControls('Play chain')
+
+    expect(await screen.findByText('Harbour lights')).toBeOnTheScreen()
   })
 
   test('seeks by an accessibility action', async () => {

@@ -179,3 +179,14 @@ test('a missing source rejects and leaves no file', async () => {
   await expect(rendering).rejects.toMatchObject({ code: 'editor.audioMissing' })
   expect(listTemporaryFiles(app)).toEqual([])
 })
+
+test('a source that is missing in a later window rejects and leaves no file', async () => {
+  const app = await createProjectApp({ clipOptions: [{}, {}] })
+  await rm(join(app.device.documentsDirectory, app.clips[1].filePath))
+  const regions = Array.from({ length: 31 }, (_, index) => createRegion(app.clips[index < 30 ? 0 : 1], { startFrame: index * 48000, gain: 0.5 }))
+
+  const rendering = renderTimeline(app.services, { timeline: createTimeline({ regions }) })
+
+  await expect(rendering).rejects.toMatchObject({ code: 'editor.audioMissing' })
+  expect(listTemporaryFiles(app)).toEqual([])
+})
