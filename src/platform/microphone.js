@@ -1,5 +1,6 @@
 // Microphone capture as 48 kHz mono buffers. Owns the only AudioRecorder instance, because its
-// garbage collection would end the native session.
+// garbage collection would end the native session. It depends on patches/react-native-audio-api:
+// without that patch, stop() removes both listeners, along with the buffers still queued for them.
 import { SAMPLE_RATE } from '#src/audio/constants.js'
 
 // 96 ms, and a whole number of peak bins.
