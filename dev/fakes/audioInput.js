@@ -1,5 +1,6 @@
 // Fake of react-native-audio-api's input side: AudioRecorder, AudioManager and the notification
-// managers. In Node nothing is captured until a test feeds samples through `controls`.
+// managers, with the patch in patches/ applied. In Node nothing is captured until a test feeds
+// samples through `controls`.
 import { createFakeAudioManager } from './audioManager.js'
 import { createFakeAudioNotifications } from './audioNotifications.js'
 import { startInputSource } from './audioInputSources.js'
@@ -8,7 +9,7 @@ import { subscribeToValue } from './deviceState.js'
 const SAMPLE_RATE = 48000
 
 export function createFakeAudioInput ({ deviceState, host = {} }) {
-  const manager = createFakeAudioManager({ deviceState })
+  const manager = createFakeAudioManager({ deviceState, onDeactivate: stopSession })
   const notifications = createFakeAudioNotifications({ deviceState })
   let callbackOptions = null
   let onAudioReady = null
@@ -29,14 +30,13 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
     }
   }
 
-  function feedSamples (inputSamples) {
+  function feedSamples (samples) {
     // Events keep their order, so an earlier session's remainder comes first.
     flushStoppedSessions()
     const { os, isInterrupted } = deviceState.get()
     // An interruption stops the iOS engine. On Android, losing audio focus does not affect capture.
     if (!session || session.isPaused || (os === 'ios' && isInterrupted)) return
     const currentSession = session
-    const samples = currentSession.hasStaleFormat ? inputSamples.filter((_, index) => index % 2 === 0) : inputSamples
     const { bufferLength } = callbackOptions
     for (let offset = 0; offset < samples.length;) {
       const copiedCount = Math.min(bufferLength - currentSession.pendingCount, samples.length - offset)
@@ -53,6 +53,15 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
   function connectSource () {
     session.stopSource?.()
     if (host.getUserMedia) session.stopSource = startInputSource({ name: deviceState.get().microphoneSource, host, feedSamples })
+  }
+
+  function stopSession () {
+    if (!session) return
+    stoppedSessions.push(session)
+    session.stopSource?.()
+    session = null
+    // The remainder reaches JavaScript after the promise has resolved.
+    setTimeout(flushStoppedSessions, 0)
   }
 
   function getStartErrorMessage () {
@@ -90,23 +99,11 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
 
     async stop () {
       if (!session) return { status: 'error', message: 'Recorder is not in recording state.' }
-      stoppedSessions.push(session)
-      session.stopSource?.()
-      session = null
-      // The remainder reaches JavaScript after the promise has resolved.
-      setTimeout(flushStoppedSessions, 0)
+      stopSession()
       return { status: 'success', paths: [], size: 0, duration: 0 }
     }
   }
 
-  // Android reopens the input without reconfiguring the converter, which changes the audio's speed.
-  subscribeToValue({
-    deviceState,
-    key: 'earphones',
-    listener: () => {
-      if (session && deviceState.get().os === 'android') session.hasStaleFormat = true
-    }
-  })
   subscribeToValue({ deviceState, key: 'microphoneSource', listener: () => session && connectSource() })
 
   return {

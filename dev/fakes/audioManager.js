@@ -12,7 +12,7 @@ export function addListener (emitter, eventName, listener) {
   return { remove: () => emitter.off(eventName, listener) }
 }
 
-export function createFakeAudioManager ({ deviceState }) {
+export function createFakeAudioManager ({ deviceState, onDeactivate }) {
   const emitter = mitt()
   const isIos = () => deviceState.get().os === 'ios'
   let options = { iosCategory: 'playback', iosMode: 'default', iosOptions: [] }
@@ -56,6 +56,10 @@ export function createFakeAudioManager ({ deviceState }) {
         const hasCategoryChanged = nextOptions.iosCategory !== options.iosCategory
         options = nextOptions
         if (hasCategoryChanged) Promise.resolve('CategoryChange').then(emitRouteChange)
+      },
+      // iOS stops a running recorder without an event. Android does nothing.
+      async setAudioSessionActivity (isActive) {
+        if (isIos() && !isActive) onDeactivate()
       },
       observeAudioInterruptions (isEnabled) {
         isObservingInterruptions = isEnabled

@@ -55,19 +55,20 @@ async function nameInboxTake (services, session) {
 export async function recordTake (services) {
   const session = services.recorder.getSession()
   stopPlayback(services)
-  await session.record({ backing: createBackingPlayback(services) })
-  const take = session.getState()
-  if (!isCapturing(take)) return
+  const starting = session.record({ backing: createBackingPlayback(services) })
+  // While the microphone is still starting: afterwards, iOS suppresses the vibration and Android records it.
   services.platform.haptics.trigger('record')
-  if (take.projectId === null) await nameInboxTake(services, session)
+  await starting
+  const take = session.getState()
+  if (isCapturing(take) && take.projectId === null) await nameInboxTake(services, session)
 }
 
-/** Starts capture before any project loads. An open take is resumed instead, unless it is being trimmed. */
+/** Starts capture before any project loads. An open take is resumed instead. */
 export async function quickRecord (services) {
   const { recorder, store } = services
   const take = selectTake(store.getState())
   if (take === null) recorder.openTake({ target: {}, metronome: getDefaultMetronome(store.getState()) })
-  else if (take.isEditing || isCapturing(take) || take.status === 'saving') return
+  else if (isCapturing(take) || take.status === 'saving') return
   await recordTake(services)
 }
 
@@ -107,17 +108,12 @@ export async function openTake (services, { projectId: requestedProjectId, repla
 
 /** Called when the Recorder appears, and with `isRepeated` when a link opens it while it is showing. */
 export async function enterRecorder (services, { autoStart, isRepeated, ...target }) {
-  const session = services.recorder.getSession()
-  if (session?.getState().isEditing) return session.setState({ isEditing: false })
-  if (!autoStart) return openTake(services, target)
-  // Otherwise Quick Record has opened the take already.
-  if (!session || isRepeated) return quickRecord(services)
+  // A take is open already after Quick Record, after Trim, and when Android has recreated its activity.
+  if (services.recorder.getSession() && !isRepeated) return
+  await (autoStart ? quickRecord(services) : openTake(services, target))
 }
 
-export function leaveRecorder (services) {
-  const take = selectTake(services.store.getState())
-  if (take && !take.isEditing) return services.recorder.closeTake()
-}
+export const leaveRecorder = ({ recorder }) => recorder.closeTake()
 
 export const pauseTake = ({ recorder }) => recorder.getSession().pause()
 
@@ -160,12 +156,10 @@ export async function playTake (services, { startFrame = 0 } = {}) {
   await playTimeline(services, { timeline, owner: LISTEN_BACK_OWNER, startFrame })
 }
 
-/** Pauses the take and keeps it open while the Editor is showing. */
-export async function prepareTakeForEditing (services) {
-  const session = services.recorder.getSession()
+/** Pauses the take and completes its file, for the Editor to read. */
+export function prepareTakeForEditing (services) {
   stopPlayback(services)
-  await session.finish()
-  session.setState({ isEditing: true })
+  return services.recorder.getSession().finish()
 }
 
 /** Resolves with `{ projectId, clipId }`. */

@@ -1,14 +1,18 @@
 // Ties the open take to the Recorder page: opens it from the location's parameters, keeps the
-// screen awake, and closes it when the page goes away.
+// screen awake, and closes it when the user navigates elsewhere.
 
 import { useEffect, useRef, useState } from 'react'
 import { useSelector } from 'react-redux'
 import { useLocation } from 'react-router-native'
 
 import { enterRecorder, leaveRecorder } from '#src/actions/recording.js'
+import { paths } from '#src/paths.js'
 import { selectTake } from '#src/store/recorder.js'
 
 import { useServices } from './useServices.js'
+import { useShell } from './useShell.js'
+
+const TAKE_PATHNAMES = [paths.recorder(), paths.takeEditor()]
 
 function parseParameters (search) {
   const parameters = new URLSearchParams(search)
@@ -18,6 +22,7 @@ function parseParameters (search) {
 /** Returns `{ take, error }`. After Save or Discard, `take` keeps its last value until the page is replaced. */
 export function useOpenTake () {
   const services = useServices()
+  const { router } = useShell().navigation
   const location = useLocation()
   const take = useSelector(selectTake)
   const [lastTake, setLastTake] = useState(take)
@@ -35,11 +40,17 @@ export function useOpenTake () {
 
   useEffect(() => {
     services.platform.keepAwake.activate()
-    return () => {
-      services.platform.keepAwake.deactivate()
-      leaveRecorder(services)
-    }
+    return () => { services.platform.keepAwake.deactivate() }
   }, [services])
+
+  // Outlives the page, which also unmounts for Trim and when Android recreates its activity during a take.
+  useEffect(() => {
+    const unsubscribe = router.subscribe(({ location: { pathname } }) => {
+      if (TAKE_PATHNAMES.includes(pathname)) return
+      unsubscribe()
+      leaveRecorder(services)
+    })
+  }, [services, router])
 
   return { take: take ?? lastTake, error }
 }

@@ -7,17 +7,38 @@ import { useServices } from './useServices.js'
 
 const NO_INPUT = { frameCount: 0, amplitudes: [], firstBinIndex: 0, level: 0, heldLevel: 0, isClipping: false }
 
+// Nothing renders in the background, where Android would queue every view update of a long take in memory.
+function useForegroundValue (subscribe, getInitialValue) {
+  const { appState } = useServices().platform
+  const [value, setValue] = useState(getInitialValue)
+
+  useEffect(() => {
+    let publishDeferredValue = null
+    let isInBackground = false
+    const unsubscribeFromValues = subscribe((nextValue) => {
+      if (isInBackground) publishDeferredValue = () => setValue(nextValue)
+      else setValue(nextValue)
+    })
+    const unsubscribeFromAppState = appState.subscribe((state) => {
+      isInBackground = state === 'background'
+      publishDeferredValue?.()
+      publishDeferredValue = null
+    })
+    return () => {
+      unsubscribeFromValues()
+      unsubscribeFromAppState()
+    }
+  }, [appState, subscribe])
+
+  return value
+}
+
 export function useTakeInput () {
   const { recorder } = useServices()
-  const [input, setInput] = useState(() => recorder.getSession()?.getInput() ?? NO_INPUT)
-  useEffect(() => recorder.subscribeToInput(setInput), [recorder])
-  return input
+  return useForegroundValue(recorder.subscribeToInput, () => recorder.getSession()?.getInput() ?? NO_INPUT)
 }
 
 /** `{ barNumber, beatNumber, remainingCountInBeatCount }` of the last click, or null while the metronome is stopped. */
 export function useMetronomeBeat () {
-  const { recorder } = useServices()
-  const [beat, setBeat] = useState(null)
-  useEffect(() => recorder.subscribeToBeats(setBeat), [recorder])
-  return beat
+  return useForegroundValue(useServices().recorder.subscribeToBeats, null)
 }

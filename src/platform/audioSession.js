@@ -14,7 +14,7 @@ const RECORDING_OPTIONS = {
   iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP']
 }
 
-export function createAudioSession ({ os, loadAudioApi }) {
+export function createAudioSession ({ os, loadAudioApi, loadAppState }) {
   const emitter = mitt()
   const holders = new Set()
   let isListening = false
@@ -28,12 +28,21 @@ export function createAudioSession ({ os, loadAudioApi }) {
     return route
   }
 
+  // Lets the music that the session interrupted on iOS resume. Not on every release: that music would
+  // play between takes, and a deactivation that overlaps the next start would stop the recorder.
+  function deactivateIfIdle (appState) {
+    if (appState !== 'background' || holders.size > 0) return
+    // After a failure, the system deactivates the session when it suspends the app.
+    loadAudioApi().AudioManager.setAudioSessionActivity(false).catch(() => {})
+  }
+
   function listenToSystemEvents ({ AudioManager }) {
     isListening = true
     AudioManager.addSystemEventListener('interruption', ({ type }) => {
       if (type === 'began') emitter.emit('interruption')
     })
     AudioManager.addSystemEventListener('routeChange', refreshRoute)
+    loadAppState().addEventListener('change', deactivateIfIdle)
   }
 
   function applyOptions () {

@@ -1,19 +1,22 @@
-// One period of recording, from Record to the next pause. Every periodic check is driven by the
-// microphone's buffers, because Android suspends timers in the background.
+// One period of recording, from Record to the next pause. The storage and route checks are driven
+// by the microphone's buffers, because Android suspends timers in the background.
 
 import { convertToInt16 } from '#src/audio/samples.js'
 import { showNotice } from '#src/store/notices.js'
 
+import { startStallDetector } from './stallDetector.js'
 import { createSynchronization } from './synchronization.js'
 
 const BUFFERS_PER_STORAGE_CHECK = 10
 
 /**
  * `onProgress({ isKept })` follows each buffer. `onProblem(name)` asks the owner to stop, and
- * `onRouteChange()` to call `restart`; the owner serialises those calls with its other operations.
+ * `onInputLost(cause)` to call `restart`; the owner serialises those calls with its other operations.
  */
-export function createCapture ({ services, limits, recordingSession, storage, monitor, clickTrack, backing, metronome, onProgress, onProblem, onRouteChange }) {
-  const { platform: { audioSession, microphone, device }, store } = services
+export function createCapture ({
+  services, limits, recordingSession, storage, monitor, clickTrack, backing, metronome, onProgress, onProblem, onInputLost
+}) {
+  const { platform: { audioSession, microphone, device }, store, clock } = services
   const synchronization = createSynchronization({ settings: store.getState().settings, storage, clickTrack, backing, metronome })
   let subscriptions = []
   let route = null
@@ -37,7 +40,12 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
   function checkRoute (currentRoute) {
     if (!route || currentRoute.deviceKey === route.deviceKey) return
     route = currentRoute
-    onRouteChange()
+    onInputLost('routeChanged')
+  }
+
+  function handleStall (stallCount) {
+    if (stallCount === 1) onInputLost('recorderError')
+    else onProblem('recorderError')
   }
 
   function appendSamples (alignedSamples) {
@@ -58,7 +66,7 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
     if (isKept) appendSamples(alignedSamples)
     else monitor.addDroppedSamples(samples)
     onProgress({ isKept })
-    // Android has no route event, and its input has the wrong format until the recorder is restarted.
+    // Android has no route event.
     audioSession.refreshRoute()
     if (++bufferCount % BUFFERS_PER_STORAGE_CHECK === 0) checkStorage()
   }
@@ -87,13 +95,14 @@ export function createCapture ({ services, limits, recordingSession, storage, mo
       if (synchronization.usesContext) await clickTrack.acquire()
       await Promise.all([startMicrophone(), isStorageFull().then((isFull) => { isRefused = isFull })])
       if (isRefused) return false
+      subscriptions.push(startStallDetector({ clock, getBufferCount: () => bufferCount, onStall: handleStall }))
       await synchronization.start(route)
       recordingSession.keepRunningInBackground()
         .catch(() => store.dispatch(showNotice({ messageKey: 'recorder.errors.backgroundUnavailable' })))
       return true
     },
 
-    /** Reopens the input with the new device's format. The notification stays, so this works in the background. */
+    /** Reopens the input, with buffers sized for the current device. The notification stays, so this works in the background. */
     async restart () {
       await microphone.stop()
       synchronization.restart(route)

@@ -45,7 +45,8 @@ export function createRecordingSession ({ platform: { audioSession, permissions 
     async end () {
       isActive = false
       audioSession.endRecording()
-      await audioSession.hideRecordingNotification()
+      // A notification that stays must not prevent the take from being paused or saved.
+      await audioSession.hideRecordingNotification().catch(() => {})
     }
   }
 }

@@ -33,7 +33,6 @@ export function createTakeSession ({ services, limits, queue, recordingSession, 
     name,
     metronome,
     permission: null,
-    isEditing: false,
     ...resetTake()
   }
 
@@ -108,8 +107,8 @@ export function createTakeSession ({ services, limits, queue, recordingSession, 
       metronome: state.metronome,
       onProgress: handleProgress,
       onProblem: (problem) => enqueueIfCurrent(() => pause(problem)),
-      // A layer pauses instead: its backing would come out of the speaker and into the take.
-      onRouteChange: () => enqueueIfCurrent(() => backing ? pause('routeChanged') : capture.restart().catch(() => pause('recorderError')))
+      // A layer pauses instead: its backing could come out of the speaker and into the take.
+      onInputLost: (cause) => enqueueIfCurrent(() => backing ? pause(cause) : capture.restart().catch(() => pause('recorderError')))
     })
     return createdCapture
   }

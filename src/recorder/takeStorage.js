@@ -25,6 +25,7 @@ export function createTakeStorage ({ services: { takeRecords, audioFiles, librar
   }
 
   async function flush () {
+    await repair()
     if (storedRecord !== record) await storeRecord()
     writer ??= await audioFiles.reopenWriter({ filePath: record.filePath, channels: 1 })
     while (pendingBuffers.length > 0) {

@@ -1,5 +1,6 @@
 // Feeds the fake microphone and reads back what the recorder stored.
 
+import { quickRecord, saveTake } from '#src/actions/recording.js'
 import { MAX_SAMPLE_VALUE, msToFrames } from '#src/audio/constants.js'
 import { BUFFER_FRAME_COUNT } from '#src/platform/microphone.js'
 
@@ -15,6 +16,12 @@ export async function launchRecorder (options) {
   return { device, services: await device.launch() }
 }
 
+export async function startQuickRecord (state) {
+  const app = await launchRecorder({ state })
+  await quickRecord(app.services)
+  return app
+}
+
 export const getAudioControls = ({ device }) => device.modules.loadAudioApi().controls
 export const getTake = ({ device }) => device.services.store.getState().recorder.take
 export const waitForTake = (app, fields) => waitUntil(() => expect(getTake(app)).toMatchObject(fields) ?? true)
@@ -28,6 +35,11 @@ export function feedCounter (app, { startFrame = 0, frameCount }) {
 export async function inspectCounter ({ device }, audio) {
   const samples = await device.services.audioFiles.readSamples({ audio, startFrame: 0, frameCount: audio.frameCount })
   return { frameCount: samples.length, firstWrongFrame: samples.findIndex((sample, frame) => sample !== frame % COUNTER_PERIOD) }
+}
+
+export async function saveAndInspect (app) {
+  const { projectId, clipId } = await saveTake(app.services)
+  return inspectCounter(app, (await app.services.library.loadProject(projectId)).clips[clipId])
 }
 
 export async function listAllClips ({ device }) {

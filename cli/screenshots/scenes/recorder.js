@@ -1,5 +1,8 @@
 import { paths } from '#src/paths.js'
 
+const LONG_NAME = 'The long way round the harbour at midnight, second chorus v2'
+const KEYBOARD_HEIGHT_FRACTION = 0.4
+
 const getButton = async (phone, key) => phone.page.getByRole('button', { name: await phone.t(key), exact: true })
 const pressButton = async (phone, key) => (await getButton(phone, key)).click()
 const waitForText = async (phone, key, values) => phone.page.getByText(await phone.t(key, values)).first().waitFor()
@@ -13,14 +16,14 @@ async function quickRecord (phone, { seconds = 0, state = {} } = {}) {
   await waitForSeconds(phone, seconds)
 }
 
-async function openRecorder (phone, { getTarget = () => ({}), state = {} } = {}) {
+async function openRecorder (phone, { getTarget = () => ({}), state = {}, projectName = 'Harbour Lights', clipName = 'Verse hum' } = {}) {
   await phone.setState(state)
-  const { projectId, clipId } = await phone.evaluate(async ({ seed, services }) => {
-    const projectId = await seed.seedProject(services, { name: 'Harbour Lights' })
+  const { projectId, clipId } = await phone.evaluate(async ({ seed, services }, { projectName, clipName }) => {
+    const projectId = await seed.seedProject(services, { name: projectName })
     const lyricsText = 'Am              F\nLights on the harbour\nC                G\nnobody home\nAm              F\nI hum the chorus\nC             G\ninto my phone'
     const fields = { lyricsText, tempo: { bpm: 96, beatsPerBar: 4, downbeatFrame: 0 } }
-    return { projectId, clipId: (await seed.seedClip(services, { projectId, name: 'Verse hum', durationMs: 12000, fields })).id }
-  })
+    return { projectId, clipId: (await seed.seedClip(services, { projectId, name: clipName, durationMs: 12000, fields })).id }
+  }, { projectName, clipName })
   await phone.navigate(paths.recorder({ projectId, ...getTarget(clipId) }))
   await waitForText(phone, 'recorder.statuses.ready')
 }
@@ -107,6 +110,14 @@ export const scenes = {
     await pressButton(phone, 'common.discard')
   },
   'recorder-re-record': (phone) => openRecorder(phone, { getTarget: (replaceClipId) => ({ replaceClipId }) }),
+  'recorder-long-names': (phone) => openRecorder(phone, { projectName: LONG_NAME, clipName: LONG_NAME, getTarget: (replaceClipId) => ({ replaceClipId }) }),
+  // The preview has no keyboard, so the window is shortened by the height of one.
+  'recorder-bpm-keyboard': async (phone) => {
+    await openRecorder(phone)
+    await phone.page.getByRole('textbox', { name: await phone.t('recorder.metronome.bpm'), exact: true }).fill('97')
+    const { width, height } = phone.page.viewportSize()
+    await phone.page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) })
+  },
   'recorder-layer-ready': openLayer,
   'recorder-layer-uncalibrated': (phone) => openLayer(phone, { earphones: 'bluetooth' }),
   'recorder-layer-recording': async (phone) => {

@@ -5,7 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Scissors from 'lucide-react-native/icons/scissors'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { pauseTake, recordTake, redoTake } from '#src/actions/recording.js'
 import { ConfirmDialog } from '#src/components/common/ConfirmDialog.jsx'
@@ -38,9 +38,15 @@ export function TakeControls ({ take, onTrim }) {
     else confirmRedo()
   }
 
+  function handleRecord () {
+    // Blurring the BPM field applies a value that was typed but not submitted.
+    Keyboard.dismiss()
+    runAction(recordTake)
+  }
+
   const mainButtonProps = isCapturing(take)
     ? { icon: Pause, label: t('common.pause'), onPress: () => runAction(pauseTake) }
-    : { variant: 'record', label: t('common.record'), onPress: () => runAction(recordTake) }
+    : { variant: 'record', label: t('common.record'), onPress: handleRecord }
 
   return (
     <View style={[styles.row, { paddingVertical: isShort ? spacing.sm : 18 }]}>

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 
 import { seedClip, seedProject } from '#dev/seed.js'
 import { pauseTake, quickRecord } from '#src/actions/recording.js'
+import { createApp } from '#src/createApp.jsx'
 import { paths } from '#src/paths.js'
 import { sessionUpdated } from '#src/store/editor.js'
 import { createTestDevice } from '#test/support/createTestDevice.js'
@@ -159,6 +160,47 @@ test('riffatlas://record opens the Recorder already recording', async () => {
 
   await screen.findByText('Take 1')
   expect(getAudioControls(app).isRecording()).toBe(true)
+})
+
+test('recording continues on the Recorder when Android recreates its activity', async () => {
+  const device = await createTestDevice({ state: { os: 'android' } })
+  const { App, services } = createApp(device.getAppParameters())
+  const app = { device: Object.assign(device, { services }), services }
+  render(<App />)
+  await press(/^Quick Record/)
+  await screen.findByText('Take 1')
+  await feedTone(app, { durationSeconds: 1 })
+
+  await act(async () => screen.unmount())
+  await feedTone(app, { durationSeconds: 1 })
+  render(<App />)
+  await screen.findByText('Recording')
+  await press('Save')
+
+  await screen.findByRole('button', { name: 'Menu for Take 1' })
+  expect(await listAllClips(app)).toMatchObject([{ durationMs: 2000 }])
+})
+
+test('a link that leaves Trim closes the take and keeps it for recovery', async () => {
+  const app = await startRecording()
+  await feedTone(app, { durationSeconds: 1 })
+  await press('Trim')
+  await screen.findByTestId('editor-waveform')
+
+  await act(async () => app.device.state.emit('url', 'riffatlas://join/ABCD2345'))
+
+  await waitFor(() => expect(app.services.store.getState().recorder).toMatchObject({ take: null, recoveredTakes: [{ frameCount: 48000 }] }))
+})
+
+test('the display is not updated in the background, and is current on return', async () => {
+  const app = await startRecording()
+  await act(async () => app.device.state.set({ appState: 'background' }))
+
+  await feedTone(app, { durationSeconds: 2.1 })
+  expect(screen.getByRole('timer')).toHaveTextContent('00:00.00')
+  await act(async () => app.device.state.set({ appState: 'active' }))
+
+  expect(screen.getByRole('timer')).toHaveTextContent('00:02.02')
 })
 
 test('the next launch offers a take that was not saved', async () => {
