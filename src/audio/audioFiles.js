@@ -18,9 +18,9 @@ export function createAudioFiles ({ platform: { files }, generateId }) {
     return `${TEMPORARY_DIRECTORY}/${generateId()}.${extension}`
   }
 
-  async function createWriter ({ channels, filePath }) {
+  async function createWriter ({ channels, filePath, hasPeaks }) {
     if (filePath) await files.makeParentDirectory(filePath)
-    return openAudioWriter({ files, reader, filePath: filePath ?? await createTemporaryPath(), channels, existingFrameCount: null })
+    return openAudioWriter({ files, reader, filePath: filePath ?? await createTemporaryPath(), channels, existingFrameCount: null, hasPeaks })
   }
 
   // The file's size decides its length, because the header is written only by `finish`.

@@ -14,8 +14,9 @@ import { createWavHeader, getFrameByteCount, getWavByteCount } from './wav.js'
 const CHUNK_BYTE_COUNT = 384 * 1024
 const FRAMES_PER_PEAKS_READ = 16384 * FINE_FRAMES_PER_BIN
 
-// `existingFrameCount` frames are already in the file; null creates it.
-export async function openAudioWriter ({ files, reader, filePath, channels, existingFrameCount }) {
+// `existingFrameCount` frames are already in the file; null creates it. Without `hasPeaks`, for a new
+// file that leaves the app, no peaks are computed and `finish` gives only its path and size.
+export async function openAudioWriter ({ files, reader, filePath, channels, existingFrameCount, hasPeaks = true }) {
   const peaksWriter = createPeaksWriter({ files, filePath, channels })
   const queue = new PQueue({ concurrency: 1 })
   const chunkFrameCount = CHUNK_BYTE_COUNT / getFrameByteCount(channels)
@@ -27,6 +28,7 @@ export async function openAudioWriter ({ files, reader, filePath, channels, exis
 
   // Computes peaks from the samples on disk, up to `endFrame`.
   async function scanPeaks (endFrame) {
+    if (!hasPeaks) return
     const audio = { filePath, channels, frameCount: endFrame }
     while (indexedFrameCount < endFrame) {
       const samples = await reader.readSamples({ audio, startFrame: indexedFrameCount, frameCount: chunkFrameCount })
@@ -61,7 +63,7 @@ export async function openAudioWriter ({ files, reader, filePath, channels, exis
     await peaksWriter.flushIfDue()
     await files.writeBytes({ path: filePath, position: getEndPosition(), bytes: samples })
     frameCount += samples.length / channels
-    peaksWriter.addSamples(samples)
+    if (hasPeaks) peaksWriter.addSamples(samples)
     indexedFrameCount = frameCount
   }
 
@@ -91,11 +93,12 @@ export async function openAudioWriter ({ files, reader, filePath, channels, exis
       base64 = readResult.value
       onProgress?.(frameCount + sourceOffset - startFrame)
     }
-    await derivePeaks({ audio, sourceOffset })
+    if (hasPeaks) await derivePeaks({ audio, sourceOffset })
   }
 
   async function finish () {
     await writeHeader()
+    if (!hasPeaks) return { filePath, frameCount, channels }
     await scanPeaks(frameCount)
     const overviewPeaks = await peaksWriter.finish(frameCount)
     return createAudioDescriptor({ filePath, frameCount, channels, overviewPeaks })
