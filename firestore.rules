@@ -16,8 +16,14 @@ service cloud.firestore {
           && profile.displayName.trim().size() >= 1;
       }
 
+      // An ID token outlives its account, and must not bring the profile back.
+      function isAccountDeleted() {
+        let marker = /databases/$(database)/documents/deletedAccounts/$(uid);
+        return exists(marker) && get(marker).data.deleteAt > request.time;
+      }
+
       allow get: if isOwner();
-      allow create, update: if isOwner() && isValidProfile(request.resource.data);
+      allow create, update: if isOwner() && isValidProfile(request.resource.data) && !isAccountDeleted();
     }
   }
 }

@@ -21,7 +21,7 @@ export const paths = {
   layers: ({ projectId, layerGroupId }) => `/projects/${projectId}/layers/${layerGroupId}`,
   share: ({ projectId }) => `/projects/${projectId}/share`,
   join: ({ code } = {}) => withQuery('/join', { code }),
-  signIn: ({ returnPath } = {}) => withQuery('/sign-in', { returnPath }),
+  signIn: () => '/sign-in',
   store: ({ productId } = {}) => withQuery('/store', { productId }),
   settings: () => '/settings',
   latency: () => '/settings/latency',

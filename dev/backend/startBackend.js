@@ -9,6 +9,7 @@ import { findFreePorts, LOOPBACK_HOST } from './loopback.js'
 import { EMULATOR_PORT_NAMES, startEmulators } from './startEmulators.js'
 import { startMailServer } from './startMailServer.js'
 import { startMediaServer } from './startMediaServer.js'
+import { warmFunctions } from './warmFunctions.js'
 
 // The "demo-" prefix makes the Firebase CLI skip its login and every real service.
 const PROJECT_ID = 'demo-riffatlas'
@@ -26,7 +27,7 @@ function describeEmulators (ports) {
   }
 }
 
-export async function startBackend ({ hasMediaServer = false, dataDirectory, ports: { mail: mailPort, ...fixedPorts } = {} } = {}) {
+export async function startBackend ({ hasMediaServer = false, isWarmed = true, dataDirectory, ports: { mail: mailPort, ...fixedPorts } = {} } = {}) {
   const directory = await realpath(await mkdtemp(join(tmpdir(), 'riffatlas-')))
   const servers = []
 
@@ -47,6 +48,7 @@ export async function startBackend ({ hasMediaServer = false, dataDirectory, por
     const ports = { ...await findFreePorts(EMULATOR_PORT_NAMES), ...fixedPorts }
     const backend = { ...describeEmulators(ports), mailUrl, smtpPort, media, directory, logPath: join(directory, 'emulators.log') }
     await startServer(startEmulators, { directory, dataDirectory, ports, backend })
+    if (isWarmed) await warmFunctions(backend)
     return { backend, stop }
   } catch (error) {
     await stop()

@@ -14,7 +14,7 @@ export function startDevBackend ({ dataDirectory, hasMediaServer }) {
   let status = 'starting'
   let stopBackend
   // A device name cannot start with an underscore, so this directory is never a device's.
-  startBackend({ dataDirectory: join(dataDirectory, '_emulators'), ports: EMULATOR_PORTS, hasMediaServer }).then(({ backend, stop }) => {
+  startBackend({ dataDirectory: join(dataDirectory, '_emulators'), ports: EMULATOR_PORTS, hasMediaServer, isWarmed: false }).then(({ backend, stop }) => {
     status = 'ready'
     stopBackend = stop
     console.log('Sharing is ready: the Firebase emulators and the mail inbox are running.')

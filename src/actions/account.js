@@ -3,7 +3,7 @@
 import { selectUserId } from '#src/store/account.js'
 import { showNotice } from '#src/store/notices.js'
 
-import { detachSharedProjects, keepSharedProjects } from './sharedProjects.js'
+import { detachSharedProjects } from './sharedProjects.js'
 
 export const requestSignInCode = ({ auth }, { email }) => auth.requestCode({ email })
 
@@ -16,7 +16,6 @@ export const signOut = ({ auth }) => auth.signOut()
 export async function deleteAccount (services) {
   const { auth, store } = services
   const userId = selectUserId(store.getState())
-  await keepSharedProjects(services, { userId })
   await auth.deleteRemoteAccount()
   await detachSharedProjects(services, { userId })
   await auth.signOut()

@@ -3,6 +3,7 @@
 
 import { AppError } from '#src/errors.js'
 import { selectUserId } from '#src/store/account.js'
+import { updateProject } from '#src/sync/projectRemoval.js'
 
 function requireUserId (store) {
   const userId = selectUserId(store.getState())
@@ -36,8 +37,13 @@ export const deleteSharedProject = ({ sync }, { projectId }) => sync.registry.le
 
 export const retrySync = ({ sync }, { projectId }) => sync.syncNow(projectId)
 
-/** Call before deleting the account: its projects then stay on the device even if the answer is lost. */
-export const keepSharedProjects = ({ sync }, { userId }) => sync.registry.keepProjects(userId)
+/** Makes this device's copy a local project, and changes nothing on the server. */
+export const detachSharedProject = ({ sync }, { projectId }) => sync.registry.detachProject(projectId)
 
 /** Call after deleting the account: its projects become local ones. */
 export const detachSharedProjects = ({ sync }, { userId }) => sync.registry.detachProjects(userId)
+
+/** The next Quick Record creates a new Inbox, so undoing this could leave two. */
+export function convertInboxToProject ({ library }, { projectId, name }) {
+  return library.commitChanges({ projectId, command: updateProject, parameters: { name, isInbox: false, hasDefaultName: false }, isUndoable: false })
+}

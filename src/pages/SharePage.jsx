@@ -1,19 +1,17 @@
 // A project's sync state, invite and members. Opening it uploads nothing; the first invite shares the project.
 
-import Inbox from 'lucide-react-native/icons/inbox'
-import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { useNavigate, useParams } from 'react-router-native'
+import { useParams } from 'react-router-native'
 
 import { getWavByteCount } from '#src/audio/wav.js'
 import { AccountGate } from '#src/components/account/AccountGate.jsx'
+import { InboxSharingPage } from '#src/components/account/InboxSharingPage.jsx'
 import { InviteSection } from '#src/components/account/InviteSection.jsx'
 import { LeaveProjectButton } from '#src/components/account/LeaveProjectButton.jsx'
 import { MembersSection } from '#src/components/account/MembersSection.jsx'
-import { Button } from '#src/components/common/Button.jsx'
-import { EmptyState } from '#src/components/common/EmptyState.jsx'
+import { PausedSharingPage } from '#src/components/account/PausedSharingPage.jsx'
 import { Page } from '#src/components/common/Page.jsx'
 import { PageHeader } from '#src/components/common/PageHeader.jsx'
 import { Text } from '#src/components/common/Text.jsx'
@@ -29,23 +27,12 @@ import { MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
 const getAudioByteCount = (clips) => Object.values(clips).reduce((sum, clip) => sum + getWavByteCount(clip), 0)
 
-function SharingDetails ({ header, projectId, projectName, clips, status }) {
+function SharingDetails ({ header, projectId, projectName, clips, status, userId }) {
   const { t } = useTranslation()
-  const navigate = useNavigate()
-  const userId = useSelector(selectUserId)
   const isOwner = status === null || status.role === 'owner'
   const members = status?.members.length ? status.members : [{ userId, role: 'owner' }]
   const explanation = status ? t('account.invite.explanation') : t('account.invite.firstExplanation', { size: formatByteCount(getAudioByteCount(clips)) })
 
-  if (status && status.userId !== userId) {
-    return (
-      <Page header={header}>
-        <EmptyState icon={Users} title={t('account.share.pausedTitle')} message={t('account.share.otherAccountMessage')}>
-          <Button label={t('common.openSettings')} onPress={() => navigate(paths.settings())} />
-        </EmptyState>
-      </Page>
-    )
-  }
   return (
     <Page isScrollable header={header} contentStyle={styles.content}>
       <SyncStatusCard projectId={projectId} />
@@ -74,25 +61,15 @@ export function SharePage () {
   const goBack = useGoBack(paths.map({ projectId }))
   const { project, clips } = useSelector((state) => selectProjectState(state, projectId))
   const status = useSelector((state) => selectSyncStatus(state, projectId))
+  const userId = useSelector(selectUserId)
   const projectName = getProjectName(project, t)
   const header = <PageHeader title={t('account.share.title')} subtitle={projectName} onBack={goBack} />
 
-  if (project.isInbox) {
-    return (
-      <Page header={header}>
-        <EmptyState icon={Inbox} title={t('account.share.inboxTitle')} message={t('account.share.inboxMessage')}>
-          <Button label={t('common.back')} onPress={goBack} />
-        </EmptyState>
-      </Page>
-    )
-  }
+  if (project.isInbox) return <InboxSharingPage header={header} projectId={projectId} onBack={goBack} />
+  if (status && status.userId !== userId) return <PausedSharingPage header={header} projectId={projectId} isSignedIn={userId !== null} />
   return (
-    <AccountGate
-      header={header}
-      title={status ? t('account.share.pausedTitle') : t('account.share.signedOutTitle')}
-      message={status ? t('account.share.pausedMessage') : t('account.share.signedOutMessage')}
-    >
-      <SharingDetails header={header} projectId={projectId} projectName={projectName} clips={clips} status={status} />
+    <AccountGate header={header} title={t('account.share.signedOutTitle')} message={t('account.share.signedOutMessage')}>
+      <SharingDetails header={header} projectId={projectId} projectName={projectName} clips={clips} status={status} userId={userId} />
     </AccountGate>
   )
 }

@@ -1,8 +1,7 @@
-// Sign-in by mailed code, then a display name for a new account. It ends on `returnPath`, or on the previous screen.
+// Sign-in by mailed code, then a display name for a new account. It ends on the previous screen.
 
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useNavigate, useSearchParams } from 'react-router-native'
 
 import { CodeStep } from '#src/components/account/CodeStep.jsx'
 import { EmailStep } from '#src/components/account/EmailStep.jsx'
@@ -15,16 +14,13 @@ import { useServices } from '#src/hooks/useServices.js'
 
 export function SignInPage () {
   const { t } = useTranslation()
-  const navigate = useNavigate()
   const goBack = useGoBack()
   const { backend } = useServices()
-  const returnPath = useSearchParams()[0].get('returnPath')
   const [step, setStep] = useState('email')
   const [email, setEmail] = useState('')
   const title = t('account.signIn.title')
 
-  const finishSignIn = () => returnPath ? navigate(returnPath, { replace: true }) : goBack()
-  const leaveStep = { email: goBack, code: () => setStep('email'), name: finishSignIn }[step]
+  const leaveStep = step === 'code' ? () => setStep('email') : goBack
 
   function showCodeStep (normalizedEmail) {
     setEmail(normalizedEmail)
@@ -35,8 +31,8 @@ export function SignInPage () {
   return (
     <FormPage title={title} onBack={leaveStep}>
       {step === 'email' && <EmailStep initialEmail={email} onCodeSent={showCodeStep} />}
-      {step === 'code' && <CodeStep email={email} onSignedIn={(user) => user.displayName ? finishSignIn() : setStep('name')} />}
-      {step === 'name' && <NameStep onDone={finishSignIn} />}
+      {step === 'code' && <CodeStep email={email} onSignedIn={(user) => user.displayName ? goBack() : setStep('name')} />}
+      {step === 'name' && <NameStep onDone={() => goBack()} />}
     </FormPage>
   )
 }

@@ -25,8 +25,10 @@ function indexPendingFields (ops) {
 function applyEntity (draft, { entityType, entityId, value: pulledValue, pendingFields }) {
   const { projectId } = draft
   const entity = draft.find(entityType, entityId)
+  // A clip that was deleted or moved away before this device had it must not enter its Recently Deleted.
+  if (entity === undefined && !isLive(pulledValue)) return false
   // Recently Deleted counts from when this device learned of a deletion.
-  const value = isLive(pulledValue) ? pulledValue : { ...pulledValue, deletedAt: entity?.deletedAt ?? draft.now }
+  const value = isLive(pulledValue) ? pulledValue : { ...pulledValue, deletedAt: entity.deletedAt ?? draft.now }
   const isPending = ([field]) => entity !== undefined && pendingFields?.has(field)
   const fields = Object.fromEntries(Object.entries(value).filter((entry) => !isPending(entry)))
   if (fields.remoteKey) fields.filePath = getFilePath({ projectId, remoteKey: fields.remoteKey })

@@ -18,34 +18,36 @@ export function createSync (services) {
   const conditions = createSyncConditions(services)
   const registry = createSharedProjectRegistry(services, conditions)
   const { projectSyncs } = registry
-  const openProjectIds = new Set()
+  // The projects whose audio the user has asked for since launch.
+  const neededProjectIds = new Set()
   let unsubscribeFunctions = []
   let isStarted = false
-  let listedUserId = null
+  let isListingDue = true
 
   // Adds the account's projects from its other devices. Their audio waits until they are opened.
   async function addAccountProjects () {
     const userId = selectUserId(store.getState())
-    if (conditions.getWaitingReason(userId) !== null || userId === listedUserId) return
+    if (conditions.getWaitingReason(userId) !== null || !isListingDue) return
     const { projectIds } = await backend.call('listProjects', {}, { userId })
     for (const remoteId of projectIds) {
       await registry.adoptProject({ remoteId, userId, isDownloadDeferred: true }).catch((error) => {
         if (!isRemovalError(error)) throw error
       })
     }
-    listedUserId = userId
+    // Another account may have signed in meanwhile.
+    isListingDue = userId !== selectUserId(store.getState())
   }
 
   async function updateProjects () {
     await registry.loadProjects()
-    for (const projectId of openProjectIds) await registry.enableDownloads(projectId)
+    for (const projectId of neededProjectIds) await registry.enableDownloads(projectId)
     await addAccountProjects()
   }
 
   const projectsTask = createRetryingTask({ clock, canRun: () => isStarted, run: updateProjects })
 
   function syncAll () {
-    if (selectUserId(store.getState()) === null) listedUserId = null
+    isListingDue = true
     for (const projectSync of projectSyncs.values()) projectSync.syncNow()
     projectsTask.requestNow()
   }
@@ -67,6 +69,11 @@ export function createSync (services) {
     })
   }
 
+  function requestDownloads (projectId) {
+    neededProjectIds.add(projectId)
+    projectsTask.request()
+  }
+
   /** Pulls now and at each interval, until the returned function is called. */
   function watchProject (projectId) {
     let timerId
@@ -74,13 +81,9 @@ export function createSync (services) {
       if (platform.appState.isActive()) projectSyncs.get(projectId)?.requestExchange()
       timerId = clock.setTimeout(poll, POLL_INTERVAL_MS)
     }
-    openProjectIds.add(projectId)
-    projectsTask.request()
+    requestDownloads(projectId)
     poll()
-    return () => {
-      openProjectIds.delete(projectId)
-      clock.clearTimeout(timerId)
-    }
+    return () => clock.clearTimeout(timerId)
   }
 
   return {
@@ -111,7 +114,9 @@ export function createSync (services) {
 
     assertAudioAvailable ({ projectId, clipIds }) {
       const clipId = clipIds.find((id) => selectIsClipDownloading(store.getState(), projectId, id))
-      if (clipId) throw new AppError('sync.audioDownloading', `The audio of clip ${clipId} is not on this device yet`)
+      if (!clipId) return
+      requestDownloads(projectId)
+      throw new AppError('sync.audioDownloading', `The audio of clip ${clipId} is not on this device yet`)
     }
   }
 }

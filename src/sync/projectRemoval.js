@@ -8,6 +8,13 @@ import { indexLastAudioOps } from './planPush.js'
 
 export const updateProject = defineCommand((draft, fields) => draft.update('project', draft.projectId, fields))
 
+/**
+ * Deleting an account keeps its devices' audio. An owner's copy is otherwise deleted only when the
+ * server says that the owner deleted the project, never because the server does not know it.
+ */
+export const isKeptAfterRemoval = ({ role, error }) =>
+  error.code === 'account.deleted' || (role === 'owner' && error.details?.deletionReason !== 'projectDeleted')
+
 /** Makes the project a local one, with everything that the device has of it. */
 export function detachProject ({ library }, projectId) {
   return library.commitChanges({ projectId, command: updateProject, parameters: LOCAL_PROJECT_FIELDS, isUndoable: false })

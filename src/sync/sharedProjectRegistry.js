@@ -5,10 +5,11 @@ import PQueue from 'p-queue'
 
 import { AppError } from '#src/errors.js'
 import { createProject } from '#src/project/createEntities.js'
+import { selectUserId } from '#src/store/account.js'
 import { showNotice } from '#src/store/notices.js'
 import { removeSyncStatus } from '#src/store/sync.js'
 
-import { detachProject, removeProject, updateProject } from './projectRemoval.js'
+import { detachProject, isKeptAfterRemoval, removeProject, updateProject } from './projectRemoval.js'
 import { createProjectSync } from './projectSync.js'
 import { createLink, getLinkKey } from './syncRecords.js'
 import { isRemovalError } from './transferTask.js'
@@ -65,9 +66,8 @@ export function createSharedProjectRegistry (services, { getWaitingReason }) {
     else if (messageKey) store.dispatch(showNotice({ messageKey, values: { name } }))
   }
 
-  // An owner's device cannot tell a deleted project from a deleted account, which must keep its audio.
   const handleRemoval = ({ projectId, error }) => enqueue(() => unregisterProject(projectId, async (queue) => {
-    if (queue.link.role === 'owner' || queue.link.isKeptOnRemoval) {
+    if (isKeptAfterRemoval({ role: queue.link.role, error })) {
       await detachProject(services, projectId)
       store.dispatch(showNotice({ messageKey: 'sync.detached', values: { name: store.getState().projects.summaries[projectId].name } }))
     } else {
@@ -101,6 +101,7 @@ export function createSharedProjectRegistry (services, { getWaitingReason }) {
 
   const leaveProject = (projectId) => unregisterProject(projectId, async (queue) => {
     const { remoteId, userId, role } = queue.link
+    if (userId !== selectUserId(store.getState())) throw new AppError('sync.accountRequired', `Project ${projectId} is shared through userId ${userId}`)
     const options = { userId, timeoutMs: 60_000 }
     await backend.call(role === 'owner' ? 'deleteProject' : 'leaveProject', { projectId: remoteId }, options).catch((error) => {
       if (!isRemovalError(error)) throw error
@@ -109,21 +110,23 @@ export function createSharedProjectRegistry (services, { getWaitingReason }) {
   })
 
   // `suspend` keeps a pull from writing the link at the same time.
-  async function updateLink (projectId, fields) {
+  async function enableDownloads (projectId) {
     const projectSync = projectSyncs.get(projectId)
-    if (!projectSync) return
+    if (!projectSync?.queue.link.isDownloadDeferred) return
     await projectSync.suspend()
     try {
-      await opQueue.updateLink(projectId, fields)
+      await opQueue.updateLink(projectId, { isDownloadDeferred: false })
     } finally {
       projectSync.resume()
       projectSync.syncNow()
     }
   }
 
-  const enqueueForAccount = (userId, operation) => enqueue(async () => {
-    for (const projectId of listProjectIds((link) => link.userId === userId)) await operation(projectId)
-  })
+  const makeProjectLocal = (projectId) => unregisterProject(projectId, () => detachProject(services, projectId))
+
+  async function makeAccountProjectsLocal (userId) {
+    for (const projectId of listProjectIds((link) => link.userId === userId)) await makeProjectLocal(projectId)
+  }
 
   return {
     projectSyncs,
@@ -133,9 +136,8 @@ export function createSharedProjectRegistry (services, { getWaitingReason }) {
     shareProject: (parameters) => enqueue(() => shareProject(parameters)),
     adoptProject: (parameters) => enqueue(() => adoptProject(parameters)),
     leaveProject: (projectId) => enqueue(() => leaveProject(projectId)),
-    detachProject: (projectId) => enqueue(() => unregisterProject(projectId, () => detachProject(services, projectId))),
-    enableDownloads: (projectId) => enqueue(() => projectSyncs.get(projectId)?.queue.link.isDownloadDeferred && updateLink(projectId, { isDownloadDeferred: false })),
-    keepProjects: (userId) => enqueueForAccount(userId, (projectId) => updateLink(projectId, { isKeptOnRemoval: true })),
-    detachProjects: (userId) => enqueueForAccount(userId, (projectId) => unregisterProject(projectId, () => detachProject(services, projectId)))
+    enableDownloads: (projectId) => enqueue(() => enableDownloads(projectId)),
+    detachProject: (projectId) => enqueue(() => makeProjectLocal(projectId)),
+    detachProjects: (userId) => enqueue(() => makeAccountProjectsLocal(userId))
   }
 }

@@ -20,7 +20,6 @@ const linkSchema = z.object({
   clientId: idSchema,
   isCreated: z.boolean(),
   isDownloadDeferred: z.boolean(),
-  isKeptOnRemoval: z.boolean(),
   // The pull cursor.
   seq: z.int().nonnegative(),
   // By entity key, for entities that differ from the pulled value: the cursor at which they last agreed.
@@ -29,7 +28,7 @@ const linkSchema = z.object({
 })
 
 export const createLink = (fields) => ({
-  isCreated: true, isDownloadDeferred: false, isKeptOnRemoval: false, seq: 0, baseSeqs: {}, members: [], ...fields
+  isCreated: true, isDownloadDeferred: false, seq: 0, baseSeqs: {}, members: [], ...fields
 })
 
 /** `link` is null when it is missing or invalid. An invalid op stays in the database and is not sent. */

@@ -6,7 +6,7 @@ import { AppError } from '#src/errors.js'
 
 import { createRetryingTask, isRefusal } from './retryingTask.js'
 
-const PROJECT_REFUSAL_CODES = ['sync.notMember', 'sync.projectDeleted']
+const PROJECT_REFUSAL_CODES = ['sync.notMember', 'sync.projectDeleted', 'account.deleted']
 
 export const isRemovalError = (error) => PROJECT_REFUSAL_CODES.includes(error.code)
 

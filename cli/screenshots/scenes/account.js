@@ -1,6 +1,9 @@
 // Sign-in, Share, Join and the account settings, over prepared backend answers.
 
+import { randomUUID } from 'node:crypto'
+
 import { paths } from '#src/paths.js'
+import { createProject } from '#src/project/createEntities.js'
 
 const DAY_MS = 86_400_000
 const USER = { uid: 'owner', email: 'you@example.com', displayName: 'Mika' }
@@ -77,6 +80,16 @@ export const scenes = {
     status: { syncState: 'syncing', upload: { name: 'High harmony', ratio: 0.62, number: 2, count: 3 } }
   }),
   'share-offline': (phone) => openShare(phone, { status: { syncState: 'syncing', waitingReason: 'offline', pendingOpCount: 2 } }),
+  'share-paused': (phone) => openShare(phone, { user: null, status: { waitingReason: 'signedOut' } }),
+  async 'share-stop-syncing' (phone) {
+    await openShare(phone, { status: { userId: 'bass', waitingReason: 'otherAccount' } })
+    await pressButton(phone, 'account.share.detach')
+  },
+  async 'share-inbox' (phone) {
+    const project = createProject({ id: randomUUID(), name: 'Inbox', now: Date.now(), isInbox: true, hasDefaultName: true })
+    await phone.evaluate(({ services }, project) => services.library.createProject({ project }), project)
+    await phone.navigate(paths.share({ projectId: project.id }))
+  },
   'share-editor': (phone) => openShare(phone, { user: { ...USER, uid: 'bass' }, status: { userId: 'bass', role: 'editor' } }),
   async 'share-remove-member' (phone) {
     await openShare(phone, { status: {} })

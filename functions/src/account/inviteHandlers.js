@@ -6,6 +6,7 @@ import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, INVITE_LIFETIME_MS, inviteCod
 import { idSchema } from '../../shared/entities.js'
 import { DAY_MS, HOUR_MS } from '../enforceRateLimit.js'
 import { createMemberAddition, describeProject, getProjectReference, readMembership, readProject } from '../sync/projectDocuments.js'
+import { requireExistingAccount } from './deletedAccounts.js'
 import { getInviteReference, getUnrevokedInvitesQuery, readInvite, requireUsableInvite, revokeInvites } from './inviteDocuments.js'
 
 // An expired invite is kept for a while, so that its code is reported as expired and not as unknown.
@@ -67,6 +68,7 @@ async function previewInvite (context, { code }) {
 function joinProject (context, { code }) {
   const { firestore, now, uid } = context
   return firestore.runTransaction(async (transaction) => {
+    await requireExistingAccount(context, transaction)
     const { projectId, project, isMember } = await readInvitedProject(context, { transaction, code })
     if (!isMember) transaction.update(getProjectReference(firestore, projectId), createMemberAddition({ project, uid, now: now() }))
     return { projectId }

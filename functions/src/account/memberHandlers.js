@@ -7,6 +7,7 @@ import { removeProjectData } from '../sync/deleteProject.js'
 import {
   createMemberRemoval, getProjectReference, getUsageReference, listUserProjects, readMembership
 } from '../sync/projectDocuments.js'
+import { markAccountDeleted } from './deletedAccounts.js'
 import { revokeInvites } from './inviteDocuments.js'
 
 // A uid becomes part of a field path, so it must not contain a separator.
@@ -37,8 +38,9 @@ async function leaveProject ({ firestore, uid }, { projectId }) {
 // The Auth user goes last, so that an interrupted deletion can be repeated.
 async function deleteAccount (context) {
   const { firestore, auth, uid } = context
+  await markAccountDeleted(context)
   for (const { projectId, role } of await listUserProjects({ firestore, uid })) {
-    if (role === 'owner') await removeProjectData(context, projectId)
+    if (role === 'owner') await removeProjectData(context, { projectId, deletionReason: 'accountDeleted' })
     else await leaveProject(context, { projectId })
   }
   await getUsageReference(firestore, uid).delete()

@@ -1,12 +1,14 @@
 // Creates an empty shared project that the caller owns. Its content follows as ops.
 
 import { MAX_OWNED_PROJECT_COUNT } from '../../shared/syncLimits.js'
+import { requireExistingAccount } from '../account/deletedAccounts.js'
 import { Refusal } from '../refusal.js'
 import { getProjectReference, readMembership } from './projectDocuments.js'
 
 export async function createProject ({ firestore, uid, now }, { projectId, name }) {
   const projectReference = getProjectReference(firestore, projectId)
   await firestore.runTransaction(async (transaction) => {
+    await requireExistingAccount({ firestore, uid, now }, transaction)
     if ((await transaction.get(projectReference)).exists) {
       await readMembership({ firestore, transaction, projectId, uid, isOwnerRequired: true })
       return

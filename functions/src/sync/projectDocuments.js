@@ -13,7 +13,7 @@ export async function readProject ({ firestore, transaction, projectId }) {
   const reference = getProjectReference(firestore, projectId)
   const snapshot = await (transaction ? transaction.get(reference) : reference.get())
   if (!snapshot.exists || snapshot.get('isDeleted')) {
-    throw new Refusal('sync.projectDeleted', `Project ${projectId} does not exist`)
+    throw new Refusal('sync.projectDeleted', `Project ${projectId} does not exist`, { deletionReason: snapshot.get('deletionReason') ?? null })
   }
   return snapshot.data()
 }

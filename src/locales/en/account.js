@@ -28,8 +28,14 @@ export default {
     pausedTitle: 'Sync is paused',
     pausedMessage: 'This project is shared. Sign in to send your changes and get the others’. Your changes are kept until then.',
     otherAccountMessage: 'This project is shared through another account. Sign in with that account to sync it. Your changes are kept until then.',
+    detach: 'Stop syncing',
+    detachTitle: 'Stop syncing on this device?',
+    detachMessage: 'This copy becomes a project of your own, with the audio that is on this device. Changes you haven’t sent won’t reach the others, who keep the shared project.',
     inboxTitle: 'The Inbox is just for you',
-    inboxMessage: 'Move the clips you want to share into a project, then share that project.',
+    inboxMessage: 'Every Quick Record lands here, so it stays private. To share all its clips, make it a project, and your next recording starts a new Inbox. To share only some, select them on the map and move them to a project.',
+    convertInbox: 'Make it a project',
+    convertInboxTitle: 'Name the project',
+    backToMap: 'Back to the map',
     ownerInvites: 'Only the owner can invite people.',
     offlineNote: 'You can keep working offline. Changes are sent when you reconnect.',
     leave: 'Leave project',
@@ -102,7 +108,7 @@ export default {
     signOutMessage: 'Your projects and recordings stay on this device. Shared projects stop syncing until you sign in again.',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
-    deleteMessage: 'Projects you own are removed for all other members, and you leave the ones you joined. The recordings on this device and your add-ons are kept. This can’t be undone.',
+    deleteMessage: 'Projects you own are removed for all other members, and you leave the ones you joined. The recordings on this device and your add-ons are kept; audio that it hasn’t downloaded is not. This can’t be undone.',
     deleted: 'Your account was deleted. Your recordings are still on this device.'
   },
   errors: {
@@ -123,6 +129,7 @@ export default {
     inviteNotFound: 'No invite has this code. Check each character.',
     inviteExpired: 'An invite works for 7 days. Ask the project’s owner for a new one.',
     inviteRevoked: 'The project’s owner has cancelled this invite. Ask them for a new one.',
+    deleted: 'This account has been deleted. Sign out in Settings, then sign in again.',
     ownerCannotLeave: 'The owner can’t leave a project. Delete it instead.'
   }
 }

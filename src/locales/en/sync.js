@@ -32,6 +32,7 @@ export default {
   removedWithClips_other: '“{{name}}” is gone. The {{count}} clips you had not uploaded are in your Inbox.',
   errors: {
     failed: 'Can’t sync now. Your changes are safe on this device, and syncing will be tried again.',
+    accountRequired: 'Sign in with the account that shares this project, or choose “Stop syncing” under Share project first.',
     audioDownloading: 'This clip’s audio is still downloading.',
     audioNotOnDevice: 'The audio of “{{name}}” is no longer available. Delete that clip to finish syncing.',
     deviceFull: 'There is not enough free space to download the audio. Free some space, then try again.',

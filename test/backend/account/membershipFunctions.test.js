@@ -144,7 +144,23 @@ describe('leaving', () => {
 describe('deleting an account', () => {
   test('deletes the projects that it owns', async () => {
     await server.call('deleteAccount', {}, owner)
-    expect(await readProject()).toBeUndefined()
+    expect(await readProject()).toEqual({ isDeleted: true, deletionReason: 'accountDeleted' })
+  })
+
+  test.each([
+    ['createProject', () => ({ projectId: randomUUID(), name: 'Song' })],
+    ['joinProject', () => ({ code })],
+    ['pullOps', () => ({ projectId, since: 0 })]
+  ])('makes %s refuse its remaining ID tokens', async (name, createInput) => {
+    await server.call('deleteAccount', {}, editor)
+    await expect(server.call(name, createInput(), editor)).rejects.toMatchObject({ code: 'account.deleted' })
+  })
+
+  test('blocks nothing two hours after it was interrupted', async () => {
+    const failingServer = createServer({ now: () => nowMs, auth: { deleteUser: () => Promise.reject(new Error('Unavailable')) } })
+    await expect(failingServer.call('deleteAccount', {}, editor)).rejects.toThrow('Unavailable')
+    nowMs += 2 * 3_600_000
+    expect(await server.call('joinProject', { code }, editor)).toEqual({ projectId })
   })
 
   test('leaves the projects that it joined', async () => {

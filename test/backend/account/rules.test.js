@@ -5,6 +5,7 @@ import { getBackend } from '../support/backend.js'
 
 const userId = randomUUID()
 const otherUserId = randomUUID()
+const deletedUserId = randomUUID()
 const projectId = randomUUID()
 
 const SERVER_DOCUMENTS = {
@@ -16,6 +17,7 @@ const SERVER_DOCUMENTS = {
   invite: [`invites/${userId}`, { projectId }],
   'sign-in code': [`signInCodes/${userId}`, { codeHash: 'hash' }],
   'sign-in attempt': [`signInAttempts/${userId}`, {}],
+  'expired deletion marker': [`deletedAccounts/${userId}`, { deleteAt: new Date(0) }],
   'rate limit': [`rateLimits/${userId}`, { callCount: 1 }],
   purchase: [`purchases/${userId}`, { userId, productId: 'effects' }],
   'document below the profile': [`users/${userId}/purchases/effects`, { status: 'owned' }]
@@ -34,6 +36,7 @@ beforeAll(async () => {
   await environment.withSecurityRulesDisabled(async (context) => {
     const firestore = context.firestore()
     await firestore.doc(`users/${otherUserId}`).set({ displayName: 'Keys' })
+    await firestore.doc(`deletedAccounts/${deletedUserId}`).set({ deleteAt: new Date(Date.UTC(2100, 0, 1)) })
     for (const [path, data] of Object.values(SERVER_DOCUMENTS)) await firestore.doc(path).set(data)
   })
 })
@@ -59,6 +62,9 @@ describe('a profile', () => {
   ])('refuses %s from its owner', (description, profile) => expectDenied(getOwnProfile().set(profile)))
 
   test('cannot be deleted by its owner', () => expectDenied(getOwnProfile().delete()))
+
+  test('cannot be written by a deleted account', () =>
+    expectDenied(getFirestore(deletedUserId).doc(`users/${deletedUserId}`).set({ displayName: 'Bass' })))
 
   test('cannot be read by another user', () => expectDenied(getFirestore(userId).doc(`users/${otherUserId}`).get()))
 

@@ -168,3 +168,15 @@ test('deleteProject removes the documents and the audio, and frees the quota', a
   expect([await reference.listCollections(), await readUsedByteCount(), (await fetch(url)).status]).toEqual([[], 0, 404])
   await expect(call('editor', 'pullOps', { since: 0 })).rejects.toMatchObject({ code: 'sync.projectDeleted' })
 })
+
+test('deleteProject tells the owner\'s other devices why the project is gone', async () => {
+  const { call } = await createRemoteProject()
+  await call('owner', 'deleteProject')
+  await expect(call('owner', 'pullOps', { since: 0 })).rejects.toMatchObject({ code: 'sync.projectDeleted', details: { deletionReason: 'projectDeleted' } })
+})
+
+test('a former member cannot create a project with the id of a deleted one', async () => {
+  const { call } = await createRemoteProject()
+  await call('owner', 'deleteProject')
+  await expect(call('editor', 'createProject', { name: 'Mine' })).rejects.toMatchObject({ code: 'sync.projectDeleted' })
+})

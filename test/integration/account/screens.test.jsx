@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { seedProject } from '#dev/seed.js'
+import { adoptSharedProject } from '#src/actions/sharedProjects.js'
 import { ensureInbox } from '#src/library/ensureInbox.js'
 import { paths } from '#src/paths.js'
+import { setUser } from '#src/store/account.js'
 import { createManualClock } from '#test/support/manualClock.js'
 import { renderApp } from '#test/support/renderApp.jsx'
 
@@ -11,6 +13,7 @@ import { refuseWith, renderWithBackend, USER } from './stubBackend.js'
 const PREVIEW = { name: 'Harbour Lights', ownerName: 'Ren', clipCount: 12, memberCount: 2, byteCount: 9_200_000, isMember: false }
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
+const pressLastButton = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1))
 const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
 
 async function requestCode () {
@@ -115,6 +118,14 @@ describe('Join', () => {
 })
 
 describe('Share', () => {
+  const OWNER = { userId: USER.uid, displayName: 'Mika', role: 'owner', joinedAt: 0 }
+  const EDITOR_AND_OWNER = [{ ...OWNER, role: 'editor' }, { ...OWNER, userId: 'ren', displayName: 'Ren' }]
+
+  const renderSharedProject = ({ members, answers }) => renderWithBackend({
+    isSignedIn: true,
+    answers: { pullOps: () => ({ name: 'Harbour Lights', members, entities: [], seq: 0, hasMore: false }), ...answers },
+    prepare: async (services) => paths.share(await adoptSharedProject(services, { remoteId: services.generateId() }))
+  })
   const openLocalProject = async (services) => paths.share({ projectId: await seedProject(services, { name: 'Harbour Lights' }) })
 
   test('asks a signed-out user to sign in', async () => {
@@ -127,6 +138,38 @@ describe('Share', () => {
     expect(await screen.findByText('The Inbox is just for you')).toBeOnTheScreen()
   })
 
+  test('offers an invite once the Inbox has been made a project', async () => {
+    await renderWithBackend({ isSignedIn: true, prepare: async (services) => paths.share({ projectId: await ensureInbox(services) }) })
+    await pressButton('Make it a project')
+    await typeText('Name', 'Harbour Lights')
+    await pressButton('Save')
+    expect(await screen.findByRole('button', { name: 'Invite' })).toBeOnTheScreen()
+  })
+
+  test('offers a new invite after the owner confirms revoking one', async () => {
+    const invite = { code: 'K7QM4XTD', url: 'https://example.com/invite/K7QM4XTD', expiresAt: 0 }
+    await renderSharedProject({ members: [OWNER], answers: { getInvite: () => ({ invite }), revokeInvite: () => ({ invite: null }) } })
+    await pressButton('Revoke invite')
+    await pressButton('Revoke')
+    expect(await screen.findByText(/^There’s no active invite/)).toBeOnTheScreen()
+  })
+
+  test('returns to an empty Home after an editor confirms leaving', async () => {
+    await renderSharedProject({ members: EDITOR_AND_OWNER, answers: { leaveProject: () => ({}) } })
+    await pressButton('Leave project')
+    await pressButton('Leave')
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen()
+  })
+
+  test('makes a project local when syncing is stopped while signed out', async () => {
+    const { services } = await renderSharedProject({ members: EDITOR_AND_OWNER })
+    act(() => { services.store.dispatch(setUser(null)) })
+    await pressButton('Stop syncing')
+    await screen.findByText('Stop syncing on this device?')
+    pressLastButton('Stop syncing')
+    expect(await screen.findByText('Make it together')).toBeOnTheScreen()
+  })
+
   test('says why no invite can be made while offline', async () => {
     const { device } = await renderWithBackend({ isSignedIn: true, prepare: openLocalProject })
     await act(async () => device.state.set({ isOnline: false }))
@@ -136,11 +179,19 @@ describe('Share', () => {
 })
 
 describe('Settings', () => {
+  test('offers to sign in after signing out is confirmed', async () => {
+    await renderWithBackend({ path: paths.settings(), isSignedIn: true })
+    await pressButton('Sign out')
+    await screen.findByText('Sign out?')
+    pressLastButton('Sign out')
+    expect(await screen.findByText('You only need to sign in to share projects.')).toBeOnTheScreen()
+  })
+
   test('stays signed in and says why when the account cannot be deleted', async () => {
     const { services } = await renderWithBackend({ path: paths.settings(), isSignedIn: true, answers: { deleteAccount: refuseWith('account.unreachable') } })
     await pressButton('Delete account')
     await screen.findByText('Delete your account?')
-    fireEvent.press(screen.getAllByRole('button', { name: 'Delete account' }).at(-1))
+    pressLastButton('Delete account')
     await screen.findByText(/^Can’t reach the server/)
     expect(services.store.getState().account.status).toBe('signedIn')
   })

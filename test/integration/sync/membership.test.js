@@ -1,6 +1,8 @@
 import { seedProject } from '#dev/seed.js'
-import { deleteSharedProject, detachSharedProjects, keepSharedProjects, shareProject } from '#src/actions/sharedProjects.js'
+import { duplicateProject } from '#src/actions/projectFiles.js'
+import { deleteSharedProject, detachSharedProject, detachSharedProjects, shareProject } from '#src/actions/sharedProjects.js'
 import { ensureInbox } from '#src/library/ensureInbox.js'
+import { deleteClips } from '#src/project/commands/clips.js'
 import { setUser } from '#src/store/account.js'
 import { createPhone, createSharedProject } from '#test/support/sync/sharingDevices.js'
 
@@ -72,10 +74,9 @@ test('deleting the account makes its projects local', async () => {
   expect([(await editor.loadProject()).project.remoteId, countAudioFiles(editor), editor.getStatus()]).toEqual([null, 2, null])
 })
 
-test('a pull during the deletion of the account does not remove its projects', async () => {
-  const { server, editor, remoteId } = await createSharedProject()
-  await keepSharedProjects(editor.services, { userId: 'editor' })
-  server.removeMember({ remoteId, uid: 'editor' })
+test('a pull during the deletion of the account, here or on another phone, does not remove its projects', async () => {
+  const { server, editor } = await createSharedProject()
+  server.call('deleteAccount', {}, 'editor')
   await editor.sync()
   expect([await editor.listClipNames(), editor.getStatus()]).toEqual([{ Song: ['Verse'] }, null])
 })
@@ -88,6 +89,76 @@ test('a second phone gets the account\'s projects, and downloads audio when one 
   phone.services.sync.watchProject(projectId)
   await phone.settle()
   expect(countAudioFiles(phone)).toBe(1)
+})
+
+test('a second phone starts downloading when an action needs the audio of a project that was never opened', async () => {
+  const { server, clock } = await createSharedProject()
+  const phone = await createPhone({ server, clock, uid: 'owner' })
+  const [{ id: projectId }] = await phone.services.library.loadSummaries()
+  await expect(duplicateProject(phone.services, { projectId })).rejects.toMatchObject({ code: 'sync.audioDownloading' })
+  await phone.settle()
+  expect(countAudioFiles(phone)).toBe(1)
+})
+
+test('a second phone gets a newly shared project on return to the foreground', async () => {
+  const { server, clock, owner } = await createSharedProject()
+  const phone = await createPhone({ server, clock, uid: 'owner' })
+  phone.device.state.set({ appState: 'background' })
+  await shareProject(owner.services, { projectId: await seedProject(owner.services, { name: 'Extra' }) })
+  await owner.settle()
+  phone.device.state.set({ appState: 'active' })
+  await phone.settle()
+  expect(await phone.listClipNames()).toEqual({ Extra: [], Song: ['Verse'] })
+})
+
+test('a project that its owner deletes on another phone is removed from this one', async () => {
+  const { server, owner, remoteId } = await createSharedProject()
+  server.call('deleteProject', { projectId: remoteId }, 'owner')
+  await owner.sync()
+  expect([await owner.listClipNames(), countAudioFiles(owner)]).toEqual([{}, 0])
+})
+
+test('a project that the server has no record of stays on its owner\'s phone', async () => {
+  const { server, owner } = await createSharedProject()
+  server.projects.clear()
+  await owner.sync()
+  expect([await owner.listClipNames(), countAudioFiles(owner), owner.getStatus()]).toEqual([{ Song: ['Verse'] }, 1, null])
+})
+
+test('a new member does not get the clips that were deleted before they joined', async () => {
+  const { server, clock, owner, remoteId, clipId } = await createSharedProject()
+  await owner.commit(deleteClips, { clipIds: [clipId] })
+  server.addMember({ remoteId, uid: 'newMember' })
+  const { services: { library } } = await createPhone({ server, clock, uid: 'newMember' })
+  const [{ id: projectId }] = await library.loadSummaries()
+  expect((await library.loadProject(projectId)).tombstones).toEqual({})
+})
+
+test('deleting a shared project while signed out is refused with the way to do it', async () => {
+  const { editor } = await createSharedProject()
+  await editor.services.auth.signOut()
+  await expect(deleteSharedProject(editor.services, editor)).rejects.toMatchObject({ code: 'sync.accountRequired' })
+})
+
+test('a project that stops syncing while signed out becomes local, with its unsent clip', async () => {
+  const { editor } = await createProjectWithUnsentClip()
+  await editor.services.auth.signOut()
+  await detachSharedProject(editor.services, editor)
+  expect([await editor.listClipNames(), (await editor.loadProject()).project.remoteId]).toEqual([{ Song: ['Bass', 'Verse'] }, null])
+})
+
+test('a restored phone keeps its unsent clip in a local copy, and gets the shared project again on sign-in', async () => {
+  const { editor } = await createProjectWithUnsentClip()
+  const { asyncStorage } = editor.device.hostModules
+  await editor.services.library.writeSnapshots()
+  await editor.device.kill()
+  await asyncStorage.removeMany(await asyncStorage.getAllKeys())
+  await editor.launch()
+  await editor.setOnline(true)
+  editor.services.store.dispatch(setUser({ uid: 'editor' }))
+  await editor.settle()
+  const summaries = await editor.services.library.loadSummaries()
+  expect(summaries.map(({ remoteId, clipCount }) => `${remoteId ? 'shared' : 'local'} ${clipCount}`).sort()).toEqual(['local 2', 'shared 1'])
 })
 
 test('sharing twice makes one remote project', async () => {

@@ -8,10 +8,13 @@ const copyJson = (value) => JSON.parse(JSON.stringify(value))
 
 export function createMemoryServer ({ now, pageSize = 500, isAudioStored = () => true }) {
   const projects = new Map()
+  const deletionReasons = new Map()
+  const deletedUids = new Set()
 
   function getProject ({ uid, projectId }) {
     const project = projects.get(projectId)
-    if (!project) throw new Refusal('sync.projectDeleted', `Project ${projectId} does not exist`)
+    if (deletedUids.has(uid)) throw new Refusal('account.deleted', `User ${uid} is deleted`)
+    if (!project) throw new Refusal('sync.projectDeleted', `Project ${projectId} does not exist`, { deletionReason: deletionReasons.get(projectId) ?? null })
     if (!project.roles.has(uid)) throw new Refusal('sync.notMember', `User ${uid} is not a member`)
     return project
   }
@@ -42,7 +45,11 @@ export function createMemoryServer ({ now, pageSize = 500, isAudioStored = () =>
         hasMore: entities.length === pageSize
       }
     },
-    deleteProject: ({ projectId }) => { projects.delete(projectId) },
+    deleteProject ({ projectId }) {
+      projects.delete(projectId)
+      deletionReasons.set(projectId, 'projectDeleted')
+    },
+    deleteAccount: ({ uid }) => { deletedUids.add(uid) },
     leaveProject: ({ uid, projectId }) => { getProject({ uid, projectId }).roles.delete(uid) }
   }
 

@@ -7,12 +7,12 @@ import { createManualClock } from '#test/support/manualClock.js'
 const createUser = (uid) => ({ uid, email: `${uid}@example.test`, displayName: uid })
 const createSdkError = (code, details) => Object.assign(new Error(code), { code, details })
 
-function createClient ({ isOnline = true, backendConfig = { firebaseOptions: {} }, ...connectionOverrides } = {}) {
+function createClient ({ isOnline = true, isActive = () => true, backendConfig = { firebaseOptions: {} }, ...connectionOverrides } = {}) {
   const clock = createManualClock({ startMs: 0 })
   const store = configureStore({ reducer: { account: accountReducer } })
   store.dispatch(setUser(createUser('mika')))
   const connection = { refreshSession: async () => 'mika', callFunction: jest.fn(async () => 'result'), ...connectionOverrides }
-  const platform = { network: { isOnline: async () => isOnline }, firebase: { connect: () => connection } }
+  const platform = { appState: { isActive }, network: { isOnline: async () => isOnline }, firebase: { connect: () => connection } }
   return { backend: createBackendClient({ platform, backendConfig, clock, store }), clock, store, connection }
 }
 
@@ -26,6 +26,18 @@ test('reports a build without Firebase options', async () => {
 
 test('fails as unreachable while the device is offline', async () => {
   await expect(createClient({ isOnline: false }).backend.call('pullOps', {})).rejects.toMatchObject({ code: 'account.unreachable' })
+})
+
+test('does not start Firebase in the background, where the session may be unreadable', async () => {
+  await expect(createClient({ isActive: () => false }).backend.call('pullOps', {})).rejects.toMatchObject({ code: 'account.unreachable' })
+})
+
+test('keeps calling in the background once Firebase has started', async () => {
+  const isActive = jest.fn(() => true)
+  const { backend } = createClient({ isActive })
+  await backend.call('pullOps', {})
+  isActive.mockReturnValue(false)
+  await expect(backend.call('pullOps', {})).resolves.toBe('result')
 })
 
 test('times out after 15 s when the token refresh stalls', async () => {
