@@ -46,7 +46,9 @@ export function createBackendClient ({ platform, backendConfig, clock, store }) 
 
   async function sendRequest (send, { requiresSignIn, userId }) {
     // Android's Keystore is unreadable while the screen is locked. The SDK reads it only once, and takes a failure for no session.
-    if (connection === null && !platform.appState.isActive()) throw new AppError('account.unreachable', 'Firebase starts only in the foreground')
+    if (connection === null && selectUserId(store.getState()) !== null && !platform.appState.isActive()) {
+      throw new AppError('account.unreachable', 'The session is loaded only in the foreground')
+    }
     const firebase = getConnection()
     if (!await platform.network.isOnline()) throw new AppError('account.unreachable', 'The device is offline')
     if (requiresSignIn) await requireSession(userId)

@@ -32,6 +32,12 @@ test('does not start Firebase in the background, where the session may be unread
   await expect(createClient({ isActive: () => false }).backend.call('pullOps', {})).rejects.toMatchObject({ code: 'account.unreachable' })
 })
 
+test('confirms a signed-out user\'s purchase while the app store\'s sheet covers the app', async () => {
+  const { backend, store } = createClient({ isActive: () => false })
+  store.dispatch(setUser(null))
+  await expect(backend.call('verifyPurchase', {}, { requiresSignIn: false })).resolves.toBe('result')
+})
+
 test('keeps calling in the background once Firebase has started', async () => {
   const isActive = jest.fn(() => true)
   const { backend } = createClient({ isActive })
