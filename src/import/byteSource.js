@@ -14,15 +14,16 @@ export const createDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOf
 export async function openByteSource ({ os, files }, { path, signal }) {
   const fileByteCount = await files.getByteCount(path)
   if (fileByteCount === null) throw new Error(`File ${path} does not exist`)
+  const maxReadPosition = os === 'android' ? MAX_ANDROID_READ_POSITION : Infinity
 
   async function read (position, byteCount) {
     throwIfAborted(signal)
     const availableByteCount = Math.max(0, Math.min(byteCount, fileByteCount - position))
-    if (os === 'android' && availableByteCount > 0 && position > MAX_ANDROID_READ_POSITION) {
-      throw new AppError('transfer.fileTooLarge', `position must be at most ${MAX_ANDROID_READ_POSITION}, got ${position}`)
+    if (availableByteCount > 0 && position > maxReadPosition) {
+      throw new AppError('transfer.fileTooLarge', `position must be at most ${maxReadPosition}, got ${position}`)
     }
     return files.readBytes({ path, position, byteCount: availableByteCount })
   }
 
-  return { byteCount: fileByteCount, read }
+  return { byteCount: fileByteCount, maxReadPosition, read }
 }

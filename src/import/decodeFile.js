@@ -8,6 +8,7 @@ import { transcodeAudio } from '#src/audio/transcodeAudio.js'
 import { getWavByteCount } from '#src/audio/wav.js'
 import { openByteSource } from './byteSource.js'
 import { createDamagedError, requireImportableAudio } from './importErrors.js'
+import { limitFloatPeak } from './limitFloatPeak.js'
 import { probeFile } from './probeFile.js'
 import { probeWav } from './probeWav.js'
 
@@ -51,18 +52,23 @@ function requireExpectedDuration ({ durationMs, expectedDurationMs }) {
   }
 }
 
-async function transcodeAndCopy (services, { path, description, byteCount, onProgress, signal }) {
+async function correctWavFile (platform, { path, source, description: { headerCorrections = [], floatRange }, onProgress }) {
+  for (const correction of headerCorrections) await platform.files.writeBytes({ path, ...correction })
+  if (floatRange) await limitFloatPeak(platform, { path, source, floatRange, onProgress })
+}
+
+async function transcodeAndCopy (services, { path, source, description, byteCount, onProgress, signal }) {
   const { platform } = services
-  const [onTranscodeProgress, onCopyProgress] = splitProgress(onProgress, [1, 2])
-  for (const correction of description.headerCorrections ?? []) await platform.files.writeBytes({ path, ...correction })
+  const [onCorrectProgress, onTranscodeProgress, onCopyProgress] = splitProgress(onProgress, [description.floatRange ? 3 : 0, 1, 2])
+  await correctWavFile(platform, { path, source, description, onProgress: onCorrectProgress })
   const decodedPath = await transcodeToWav(services, { path, expectedByteCount: byteCount, onProgress: onTranscodeProgress, signal })
   try {
     await platform.files.remove(path)
-    const source = await openByteSource(platform, { path: decodedPath, signal })
-    const { pcmRange, channels, durationMs } = await probeWav(source)
+    const decodedSource = await openByteSource(platform, { path: decodedPath, signal })
+    const { pcmRange, channels, durationMs } = await probeWav(decodedSource)
     requireExpectedDuration({ durationMs, expectedDurationMs: description.durationMs })
     requireImportableAudio({ durationMs, channels })
-    return await copySamples(services, { source, pcmRange, channels, onProgress: onCopyProgress })
+    return await copySamples(services, { source: decodedSource, pcmRange, channels, onProgress: onCopyProgress })
   } finally {
     // A file that cannot be removed here is removed with the temporary directory at the next launch.
     await platform.files.remove(decodedPath).catch(() => {})
@@ -81,6 +87,6 @@ export async function decodeFile (services, { path, onProgress, signal }) {
   await requireFreeSpace(platform, pcmRange ? byteCount : Math.max(byteCount, 2 * byteCount - source.byteCount))
   const audio = pcmRange
     ? await copySamples(services, { source, pcmRange, channels, onProgress })
-    : await transcodeAndCopy(services, { path, description, byteCount, onProgress, signal })
+    : await transcodeAndCopy(services, { path, source, description, byteCount, onProgress, signal })
   return { audio, format }
 }

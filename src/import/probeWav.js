@@ -59,6 +59,7 @@ function getLargeSizeCorrection (largeSizeField, dataByteCount) {
 
 /**
  * `pcmRange` locates samples that are in the app's own format already, and is otherwise null.
+ * `floatRange` locates float samples, and is otherwise null.
  * `headerCorrections` must be written to the file before FFmpeg reads it.
  */
 export async function probeWav (source) {
@@ -76,12 +77,14 @@ export async function probeWav (source) {
     throw createDamagedError(`The data chunk declares ${dataChunk.byteCount} bytes and has ${dataByteCount}`)
   }
 
+  const blockCount = Math.floor(dataByteCount / blockByteCount)
   const isAppFormat = formatTag === FORMAT_TAGS.pcm && bitsPerSample === 8 * BYTES_PER_SAMPLE && sampleRate === SAMPLE_RATE && channels <= 2
   return {
     format: 'wav',
     channels,
     durationMs: getDurationMs(dataByteCount),
-    pcmRange: isAppFormat ? { position: dataChunk.position, frameCount: Math.floor(dataByteCount / blockByteCount) } : null,
+    pcmRange: isAppFormat ? { position: dataChunk.position, frameCount: blockCount } : null,
+    floatRange: formatTag === FORMAT_TAGS.float ? { position: dataChunk.position, byteCount: blockCount * blockByteCount, bitsPerSample } : null,
     headerCorrections: [getValidBitsCorrection(format, formatChunk), getLargeSizeCorrection(largeSizeField, dataByteCount)].filter(Boolean)
   }
 }

@@ -61,6 +61,21 @@ test.each([
   expect(Math.abs(levelDb - TONE_LEVEL_DB)).toBeLessThan(1)
 })
 
+test.each(['pcm_f32le', 'pcm_f64le'])('%s above full scale is lowered instead of clipped', async (codec) => {
+  const { clip, levelDb } = await importTone(encode('a.wav', `-af volume=8 -c:a ${codec}`))
+
+  expect([clip.peakAmplitude.toFixed(2), levelDb.toFixed(1)]).toEqual(['0.95', '-3.5'])
+})
+
+test('one corrupt float sample does not lower the rest', async () => {
+  const samples = Float32Array.from({ length: 44100 }, (_, frame) => frame === 0 ? 1e30 : TONE.readInt16LE(2 * frame) / 32768)
+  const wave = createWave([createFormatChunk({ formatTag: 3, bitsPerSample: 32 }), createChunk('data', Buffer.from(samples.buffer))])
+
+  const { levelDb } = await importTone(build(wave))
+
+  expect(levelDb).toBeCloseTo(TONE_LEVEL_DB, 1)
+})
+
 test.each([2, 3, 6, 8])('%i channels become stereo', async (channels) => {
   const samples = Int16Array.from({ length: 44100 * channels }, (_, index) => TONE.readInt16LE(2 * Math.floor(index / channels)))
 
