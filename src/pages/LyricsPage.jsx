@@ -37,17 +37,20 @@ export function LyricsPage () {
   const clip = useSelector((state) => getEntity(selectProjectState(state, projectId), 'clip', clipId))
   const isPlaying = useSelector((state) => state.playback.status === 'playing')
   const [draftText, setDraftText] = useState(null)
+  const [isSaving, setIsSaving] = useState(false)
   useStopPlaybackOnUnmount()
 
   const isDeleted = !clip || clip.deletedAt !== null
   const savedText = clip?.lyricsText ?? ''
   const text = draftText ?? savedText
   const excessCount = text.length - MAX_LYRICS_LENGTH
-  const canSave = !isDeleted && excessCount <= 0
+  const canSave = !isDeleted && !isSaving && excessCount <= 0
   const { isConfirming, confirmLeave, cancelLeave, allowLeave } = useLeaveConfirmation(text !== savedText)
 
   async function saveText () {
+    setIsSaving(true)
     const { isSuccess } = await commit(updateClip, { clipId, fields: { lyricsText: text } })
+    if (!isSuccess) setIsSaving(false)
     return isSuccess
   }
 

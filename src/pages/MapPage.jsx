@@ -1,13 +1,12 @@
 // The Map: a project's clips as nodes on a canvas, with the transport and toolbar.
 
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
 import { Page } from '#src/components/common/Page.jsx'
 import { ProgressDialog } from '#src/components/common/ProgressDialog.jsx'
 import { MapCanvas } from '#src/components/map/canvas/MapCanvas.jsx'
-import { useViewport } from '#src/components/map/canvas/useViewport.js'
 import { CanvasButtons } from '#src/components/map/CanvasButtons.jsx'
 import { EmptyMap } from '#src/components/map/EmptyMap.jsx'
 import { createScene } from '#src/components/map/geometry/scene.js'
@@ -19,8 +18,9 @@ import { ClipSheets } from '#src/components/map/sheets/ClipSheets.jsx'
 import { ProjectSheets } from '#src/components/map/sheets/ProjectSheets.jsx'
 import { useSheets } from '#src/components/map/sheets/useSheets.js'
 import { useClipSelection } from '#src/components/map/useClipSelection.js'
-import { useFocusClipId } from '#src/components/map/useFocusClipId.js'
+import { useFocusedViewport } from '#src/components/map/useFocusedViewport.js'
 import { useMapCommands } from '#src/components/map/useMapCommands.js'
+import { useStoreVisit } from '#src/components/map/useStoreVisit.js'
 import { Transport } from '#src/components/player/Transport.jsx'
 import { ImportProgress } from '#src/components/transfer/ImportProgress.jsx'
 import { useImportFiles } from '#src/hooks/useImportFiles.js'
@@ -39,23 +39,19 @@ function ProjectMap ({ projectState }) {
   const isEmpty = scene.nodes.length === 0
   useStopPlaybackOnUnmount()
 
-  const focusClipId = useFocusClipId()
-  const [focus, setFocus] = useState({ clipId: focusClipId, requestCount: 0 })
-  const viewport = useViewport({ projectId, focusClipId, bounds: scene.bounds })
+  const { viewport, focus, focusClip } = useFocusedViewport({ projectId, bounds: scene.bounds })
   const zoomToFit = useStableCallback(viewport.controls.zoomToFit)
-  const focusClip = useStableCallback((clipId) => {
-    setFocus(({ requestCount }) => ({ clipId, requestCount: requestCount + 1 }))
-    viewport.controls.revealClip(clipId)
-  })
-
   const { runWithProgress, progressProps } = useProgressAction()
   const commands = useMapCommands({ projectId, runWithProgress, focusClip, zoomToFit })
   const importFiles = useImportFiles({ projectId, onImported: ({ clipIds }) => focusClip(clipIds.at(-1)) })
-  const selection = useClipSelection(clips)
-  const { selectedClipIds, startSelection, toggleSelection, endSelection } = selection
-  const sheets = useSheets()
+
+  const { restoredClipIds, restoredSheet, visitStore } = useStoreVisit()
+  const selection = useClipSelection({ clips, initialClipIds: restoredClipIds })
+  const { selectedClipIds, startSelection, selectAll, toggleSelection, endSelection } = selection
+  const sheets = useSheets({ clips, initialSheet: restoredSheet })
   const { openSheet } = sheets
   const openNodeMenu = useCallback((clipId) => openSheet({ type: 'node', clipId }), [openSheet])
+  const openStore = (productId) => visitStore({ productId, selectedClipIds, sheet: { type: sheets.type, clipId: sheets.clipId } })
 
   function playLayers () {
     const layerGroupIds = Object.keys(layerGroups)
@@ -69,13 +65,13 @@ function ProjectMap ({ projectState }) {
     onPaste: () => commands.pasteClip()
   }
   const header = selectedClipIds
-    ? <SelectionHeader selectedCount={selectedClipIds.length} onSelectAll={() => startSelection([...new Set([...selectedClipIds, ...Object.keys(clips)])])} onDone={endSelection} />
+    ? <SelectionHeader selectedCount={selectedClipIds.length} onSelectAll={selectAll} onDone={endSelection} />
     : <MapHeader project={project} clipCount={scene.nodes.length} onShare={() => openSheet({ type: 'share' })} />
   const footer = (
     <>
       <Transport projectId={projectId} />
       {selectedClipIds
-        ? <SelectionToolbar clipIds={selectedClipIds} commands={commands} onMoveToProject={() => openSheet({ type: 'moveToProject' })} onDone={endSelection} />
+        ? <SelectionToolbar projectState={projectState} selection={selection} commands={commands} onOpenSheet={openSheet} onOpenStore={openStore} />
         : <MapToolbar {...addClipHandlers} onPlayLayers={playLayers} />}
     </>
   )
@@ -100,7 +96,7 @@ function ProjectMap ({ projectState }) {
             <CanvasButtons onZoomToFit={() => zoomToFit()} onOpenTools={() => openSheet({ type: 'tools' })} />
           </>
           )}
-      <ClipSheets sheets={sheets} projectState={projectState} commands={commands} onSelect={startSelection} />
+      <ClipSheets sheets={sheets} projectState={projectState} commands={commands} onSelect={startSelection} onOpenStore={openStore} />
       <ProjectSheets sheets={sheets} projectState={projectState} selection={selection} commands={commands} viewportControls={viewport.controls} onFocusClip={focusClip} />
       <ProgressDialog title={t('map.copying')} {...progressProps} />
       <ImportProgress />

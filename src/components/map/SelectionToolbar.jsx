@@ -8,16 +8,27 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from '#src/components/common/Divider.jsx'
 import { ToolButton } from '#src/components/common/ToolButton.jsx'
+import { findLayerGroup } from '#src/project/layerGroups.js'
 import { MAX_CONTENT_WIDTH, spacing } from '#src/styles/metrics.js'
+import { useLayerLock } from './useLayerLock.js'
 
-export function SelectionToolbar ({ clipIds, commands, onMoveToProject, onDone }) {
+export function SelectionToolbar ({ projectState, selection, commands, onOpenSheet, onOpenStore }) {
   const { t } = useTranslation()
+  const isLayerCountLocked = useLayerLock()
+  const { selectedClipIds: clipIds, endSelection } = selection
   const [targetClipId, ...otherClipIds] = clipIds
   const isEmpty = clipIds.length === 0
   const hasSeveralClips = clipIds.length > 1
+  const layeredClipIds = findLayerGroup(projectState, targetClipId)?.clipIds ?? []
+  const isLayerLocked = hasSeveralClips && isLayerCountLocked(new Set([...layeredClipIds, ...clipIds]).size)
 
   async function endOnSuccess (command) {
-    if (await command) onDone()
+    if (await command) endSelection()
+  }
+
+  function handleLayer () {
+    if (isLayerLocked) onOpenStore('unlimited_layers')
+    else endOnSuccess(commands.layerClips({ targetClipId, clipIds: otherClipIds }))
   }
 
   return (
@@ -25,8 +36,8 @@ export function SelectionToolbar ({ clipIds, commands, onMoveToProject, onDone }
       <Divider />
       <View role='toolbar' style={styles.toolbar}>
         <ToolButton icon={Spline} label={t('map.selection.chain')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.chainClipsInOrder(clipIds))} style={styles.tool} />
-        <ToolButton icon={Layers} label={t('map.selection.layer')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.layerClips({ targetClipId, clipIds: otherClipIds }))} style={styles.shortTool} />
-        <ToolButton icon={FolderInput} label={t('map.menu.moveToProject')} isDisabled={isEmpty} onPress={onMoveToProject} style={styles.tool} />
+        <ToolButton icon={Layers} label={t('map.selection.layer')} isDisabled={!hasSeveralClips} isLocked={isLayerLocked} onPress={handleLayer} style={styles.shortTool} />
+        <ToolButton icon={FolderInput} label={t('map.menu.moveToProject')} isDisabled={isEmpty} onPress={() => onOpenSheet({ type: 'moveToProject' })} style={styles.tool} />
         <ToolButton icon={Trash2} label={t('common.delete')} isDisabled={isEmpty} onPress={() => endOnSuccess(commands.deleteClips(clipIds))} style={styles.shortTool} />
       </View>
     </>

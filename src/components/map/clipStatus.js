@@ -1,7 +1,6 @@
 // A clip's state as the map shows and announces it.
 
 import { formatDuration } from '#src/formatting/durations.js'
-import { FREE_LAYER_COUNT, hasEntitlement } from '#src/project/entitlements.js'
 import { selectIsAudioUnavailable } from '#src/store/playback.js'
 import { selectIsClipDownloading } from '#src/store/sync.js'
 
@@ -26,8 +25,3 @@ export function describeClip (t, { clip, audioStatus = 'available', isChainStart
 }
 
 export const selectCanPaste = (state) => state.clipboard.clip !== null
-
-/** Whether one more layer needs the add-on. `layerGroup` is undefined for an ungrouped clip. */
-export function isLayerGroupLocked (purchases, layerGroup) {
-  return Boolean(layerGroup) && layerGroup.clipIds.length >= FREE_LAYER_COUNT && !hasEntitlement(purchases, 'unlimited_layers')
-}

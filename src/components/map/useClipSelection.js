@@ -2,15 +2,16 @@
 
 import { useCallback, useMemo, useState } from 'react'
 
-export function useClipSelection (clips) {
-  const [clipIds, setClipIds] = useState(null)
+export function useClipSelection ({ clips, initialClipIds = null }) {
+  const [clipIds, setClipIds] = useState(initialClipIds)
   // An undo or a collaborator may delete a selected clip.
   const selectedClipIds = useMemo(() => clipIds?.filter((clipId) => clipId in clips) ?? null, [clipIds, clips])
 
-  const endSelection = useCallback(() => setClipIds(null), [])
+  const endSelection = () => setClipIds(null)
+  const selectAll = () => setClipIds([...new Set([...selectedClipIds, ...Object.keys(clips)])])
   const toggleSelection = useCallback((clipId) => {
     setClipIds((currentIds) => currentIds.includes(clipId) ? currentIds.filter((id) => id !== clipId) : [...currentIds, clipId])
   }, [])
 
-  return { selectedClipIds, startSelection: setClipIds, toggleSelection, endSelection }
+  return { selectedClipIds, startSelection: setClipIds, selectAll, toggleSelection, endSelection }
 }

@@ -77,8 +77,8 @@ function createCopyCommands ({ projectId, runAction, runWithProgress, showNotice
     pasteClip: () => addCopy(pasteClip),
     duplicateClip: ({ clipId, withLayers }) => addCopy(duplicateClip, { clipId, withLayers }),
     async moveClipsToProject ({ clipIds, targetProjectId }) {
-      const { isSuccess } = await runWithProgress(moveClipsToProject, { projectId, clipIds, targetProjectId })
-      const action = { labelKey: 'map.notices.openProject', path: paths.map({ projectId: targetProjectId }) }
+      const { isSuccess, value: movedClipIds } = await runWithProgress(moveClipsToProject, { projectId, clipIds, targetProjectId })
+      const action = { labelKey: 'map.notices.openProject', path: paths.map({ projectId: targetProjectId, focusClipId: movedClipIds?.[0] }) }
       if (isSuccess) showNotice({ messageKey: 'map.notices.moved', values: { count: clipIds.length }, action })
       return isSuccess
     }

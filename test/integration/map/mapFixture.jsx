@@ -1,16 +1,17 @@
-// Opens the Map on a seeded project, at scale 1 with the map's origin at the canvas's.
+// Opens the Map on a seeded project, with the map's origin at the canvas's.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
 
 import { seedChain, seedClip, seedLayerGroup, seedProject } from '#dev/seed.js'
 import { updateProjectPreferences } from '#src/actions/projects.js'
 import { paths } from '#src/paths.js'
+import { selectProjectPreferences } from '#src/store/projectPreferences.js'
 import { selectProjectState } from '#src/store/projects.js'
 import { createTestDevice } from '#test/support/createTestDevice.js'
 import { renderApp } from '#test/support/renderApp.jsx'
 
 /** `positions` maps each clip's name to `[x, y]`. `chain` and `layers` list clip names. */
-export async function openMap ({ positions = { A: [20, 40], B: [220, 40] }, durationMs = 1000, chain, layers, prepare, getPath = paths.map } = {}) {
+export async function openMap ({ positions = { A: [20, 40], B: [220, 40] }, durationMs = 1000, scale = 1, chain, layers, prepare, getPath = paths.map } = {}) {
   const device = await createTestDevice()
   const seedServices = await device.launch()
   const projectId = await seedProject(seedServices, { name: 'Song' })
@@ -20,19 +21,22 @@ export async function openMap ({ positions = { A: [20, 40], B: [220, 40] }, dura
   }
   if (chain) await seedChain(seedServices, { projectId, clipIds: chain.map((name) => clipIds[name]) })
   if (layers) await seedLayerGroup(seedServices, { projectId, clipIds: layers.map((name) => clipIds[name]) })
-  await updateProjectPreferences(seedServices, { projectId, fields: { viewport: { x: 0, y: 0, scale: 1 } } })
+  await updateProjectPreferences(seedServices, { projectId, fields: { viewport: { x: 0, y: 0, scale } } })
   await prepare?.({ device, services: seedServices, projectId, clipIds })
 
-  const { services } = await renderApp({ device, path: getPath({ projectId, clipIds }) })
+  const { services, router } = await renderApp({ device, path: getPath({ projectId, clipIds }) })
   await screen.findByLabelText(/^(Share|Lyrics and chords)$/)
   const getProjectState = () => selectProjectState(services.store.getState(), projectId)
   const getName = (clipId) => getProjectState().clips[clipId].name
   return {
     device,
     services,
+    router,
     projectId,
     clipIds,
     getProjectState,
+    getViewport: () => selectProjectPreferences(services.store.getState(), projectId).viewport,
+    commitRemotely: (command, parameters) => act(() => services.library.commitChanges({ projectId, command, parameters, isUndoable: false })),
     getClip: (name) => Object.values(getProjectState().clips).find((clip) => clip.name === name),
     listEdges: () => Object.values(getProjectState().edges).map(({ fromClipId, toClipId }) => `${getName(fromClipId)}>${getName(toClipId)}`).sort(),
     listLayerGroups: () => Object.values(getProjectState().layerGroups).map((group) => group.clipIds.map(getName))

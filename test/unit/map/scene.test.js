@@ -86,3 +86,10 @@ describe('tiles', () => {
     expect(createTilePaths({ shapes, column: 0, row: 0, tileScale: 0.25 })).toBeNull()
   })
 })
+
+test.each([
+  [1, 'handle', 170], [1, undefined, 171], [0.55, 'handle', 187], [0.55, undefined, 189]
+])('at scale %d, the drag target beside a handle is %s at x = %d', (scale, expectedType, x) => {
+  const targets = createDragTargets({ ...buildScene({ positions: { a: [0, 0] } }), hasHandles: true })
+  expect(findDragTarget({ targets, point: { x, y: 40 }, scale })?.type).toBe(expectedType)
+})

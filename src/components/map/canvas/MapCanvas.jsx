@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useStableCallback } from '#src/hooks/useStableCallback.js'
+import { findMenuNode } from '../geometry/dragTargets.js'
 import { findEdgeAtPoint } from '../geometry/scene.js'
 import { getDetailLevel, toMapPoint } from '../geometry/viewport.js'
 import { DottedGround } from './DottedGround.jsx'
@@ -13,6 +14,7 @@ import { useCanvasGestures } from './useCanvasGestures.js'
 import { useDrag } from './useDrag.js'
 
 const EDGE_TAP_DISTANCE = 16
+const EDGE_TAP_DISTANCE_BESIDE_MENU = 4
 const OVERVIEW_TAP_SCALE = 0.75
 
 export function MapCanvas ({ projectState, scene, viewport, commands, selectedClipIds, outlinedClipId, focus, onPressClip, onOpenMenu }) {
@@ -20,13 +22,17 @@ export function MapCanvas ({ projectState, scene, viewport, commands, selectedCl
   const { drag, session } = useDrag({ projectState, selectedClipIds, renderWindow, onMove: commands.moveClips, onChain: commands.chainClips })
   const isSelecting = selectedClipIds !== null
 
+  function pressTargetAt ({ point, scale }) {
+    const menuNode = getDetailLevel(scale) === 'full' && findMenuNode({ nodes: scene.nodes, point, scale })
+    const edge = findEdgeAtPoint({ scene, point, maxDistance: (menuNode ? EDGE_TAP_DISTANCE_BESIDE_MENU : EDGE_TAP_DISTANCE) / scale })
+    if (edge) commands.removeEdge(edge)
+    else if (menuNode) onOpenMenu(menuNode.id)
+  }
+
   const handleGroundTap = useStableCallback(({ point, viewport: tappedViewport }) => {
-    if (getDetailLevel(tappedViewport.scale) === 'overview') {
-      controls.zoomBy(OVERVIEW_TAP_SCALE / tappedViewport.scale, point)
-    } else if (!isSelecting) {
-      const edge = findEdgeAtPoint({ scene, point: toMapPoint(tappedViewport, point), maxDistance: EDGE_TAP_DISTANCE / tappedViewport.scale })
-      if (edge) commands.removeEdge(edge)
-    }
+    const { scale } = tappedViewport
+    if (getDetailLevel(scale) === 'overview') controls.zoomBy(OVERVIEW_TAP_SCALE / scale, point)
+    else if (!isSelecting) pressTargetAt({ point: toMapPoint(tappedViewport, point), scale })
   })
 
   const { canvasGesture, groundGesture } = useCanvasGestures({ viewportValues, drag, onViewportSettle: viewport.saveViewport, onGroundTap: handleGroundTap })

@@ -23,9 +23,8 @@ export function useCanvasGestures ({ viewportValues, drag, onViewportSettle, onG
       'worklet'
       const handleDecayEnd = (isFinished) => {
         'worklet'
-        if (!isFinished) return
         hasInertia.set(false)
-        scheduleOnRN(onViewportSettle, readViewport(viewportValues))
+        if (isFinished) scheduleOnRN(onViewportSettle, readViewport(viewportValues))
       }
       // The faster axis decays for longer, so its end is the end of the movement.
       const isHorizontal = Math.abs(velocityX) > Math.abs(velocityY)
@@ -46,13 +45,14 @@ export function useCanvasGestures ({ viewportValues, drag, onViewportSettle, onG
         hasInertia.set(false)
         cancelAnimation(viewportValues.x)
         cancelAnimation(viewportValues.y)
+        scheduleOnRN(onViewportSettle, readViewport(viewportValues))
       },
       onActivate ({ x, y, numberOfPointers }) {
         'worklet'
         const startPointer = touchDown.get()
         if (numberOfPointers > 1 || startPointer.hasStoppedInertia) return
         const viewport = readViewport(viewportValues)
-        const target = findDragTarget({ targets: drag.targets.get(), point: toMapPoint(viewport, startPointer) })
+        const target = findDragTarget({ targets: drag.targets.get(), point: toMapPoint(viewport, startPointer), scale: viewport.scale })
         if (!target) return
         startDrag(drag, { target, startPointer, viewport })
         updateDrag(drag, { pointer: { x, y }, viewport })

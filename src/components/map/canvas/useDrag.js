@@ -45,7 +45,9 @@ export function useDrag ({ projectState, selectedClipIds, renderWindow, onMove, 
   const onEnd = useStableCallback(async (drop) => {
     const { type, clips } = sessionRef.current ?? {}
     if (drop && type === 'move') {
-      await onMove(clips.map(({ id, x, y }) => ({ clipId: id, x: Math.round(x + drop.offset.x), y: Math.round(y + drop.offset.y) })))
+      // A collaborator may delete a clip during the drag.
+      const liveClips = clips.filter(({ id }) => projectState.clips[id])
+      await onMove(liveClips.map(({ id, x, y }) => ({ clipId: id, x: Math.round(x + drop.offset.x), y: Math.round(y + drop.offset.y) })))
     } else if (drop?.hoveredClipId && type === 'chain' && drop.hoveredClipId !== clips[0].id) {
       await onChain({ fromClipId: clips[0].id, toClipId: drop.hoveredClipId })
     }

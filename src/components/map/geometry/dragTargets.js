@@ -1,9 +1,10 @@
 // The regions at which a drag can start. The canvas has one pan gesture, which
 // searches these on the UI thread, so a node needs no gesture handler of its own.
+// Below natural size, the targets of handles and menu buttons grow to keep their size on the screen.
 
 import { NODE_HEIGHT, NODE_WIDTH } from '#src/project/placement.js'
 import { TOUCH_TARGET_SIZE } from '#src/styles/metrics.js'
-import { containsPoint } from './rectangles.js'
+import { containsPoint, expandRectangle } from './rectangles.js'
 
 /** A handle's touch target relative to its node. Most of it lies outside, clear of the node's body. */
 export const HANDLE_TARGET = {
@@ -38,14 +39,29 @@ export function createDragTargets ({ nodes, frames, hasHandles }) {
   return targets
 }
 
-/** Returns the topmost target at `point`, optionally of one `type`, or null. */
-export function findDragTarget ({ targets, point, type }) {
+/** How much larger than TOUCH_TARGET_SIZE a target must be on the map, to have that size on the screen. */
+function getTargetGrowth (scale) {
   'worklet'
+  return Math.max(0, TOUCH_TARGET_SIZE / scale - TOUCH_TARGET_SIZE)
+}
+
+/** Returns the topmost target at `point`, optionally of one `type`, or null. */
+export function findDragTarget ({ targets, point, type, scale = 1 }) {
+  'worklet'
+  const handleMargin = getTargetGrowth(scale) / 2
   for (let index = targets.length - 1; index >= 0; index--) {
     const target = targets[index]
-    if ((!type || target.type === type) && containsPoint(target, point)) return target
+    if (type && target.type !== type) continue
+    if (containsPoint(target.type === 'handle' ? expandRectangle(target, handleMargin) : target, point)) return target
   }
   return null
+}
+
+/** Returns the node whose menu target contains `point`. The target grows out of the node's lower right corner. */
+export function findMenuNode ({ nodes, point, scale }) {
+  const growth = getTargetGrowth(scale)
+  return nodes.find(({ bounds: { right, bottom } }) =>
+    containsPoint({ left: right - TOUCH_TARGET_SIZE, top: bottom - TOUCH_TARGET_SIZE, right: right + growth, bottom: bottom + growth }, point))
 }
 
 /** Whether a node or a frame's label takes a tap at `point`. A handle takes only drags. */

@@ -4,12 +4,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 import { Icon } from '#src/components/common/Icon.jsx'
 import { IconButton } from '#src/components/common/IconButton.jsx'
 import { getChainClipIds, getChainStartId, indexEdges } from '#src/project/chain.js'
 import { findLayerGroup } from '#src/project/layerGroups.js'
-import { describeClip, isLayerGroupLocked } from '../clipStatus.js'
+import { describeClip } from '../clipStatus.js'
+import { useLayerLock } from '../useLayerLock.js'
 import { ClipList } from './ClipList.jsx'
 
 /** The main chain in playing order, then the other clips from the newest. */
@@ -56,11 +56,13 @@ export function ChainTargetPicker ({ projectState, clipId, onSelect }) {
 }
 
 /** Offers each layer group, and each ungrouped clip as the start of a new group. */
-export function LayerTargetPicker ({ projectState, clipId, onSelect }) {
+export function LayerTargetPicker ({ projectState, clipId, onSelect, onOpenStore }) {
   const { t } = useTranslation()
-  const purchases = useSelector((state) => state.purchases.byProductId)
-  const groupItems = createGroupItems(t, projectState)
-    .map((item) => ({ ...item, isLocked: isLayerGroupLocked(purchases, findLayerGroup(projectState, item.clip.id)) }))
+  const isLayerCountLocked = useLayerLock()
+  const groupItems = createGroupItems(t, projectState).map((item) => {
+    const isLocked = isLayerCountLocked(findLayerGroup(projectState, item.clip.id).clipIds.length + 1)
+    return isLocked ? { ...item, isLocked, onPress: () => onOpenStore('unlimited_layers') } : item
+  })
   const clipItems = createClipItems(t, projectState).filter(({ clip }) => clip.id !== clipId && !findLayerGroup(projectState, clip.id))
   return <ClipList items={[...groupItems, ...clipItems]} emptyMessage={t('map.list.noOtherClips')} onSelect={onSelect} />
 }

@@ -18,7 +18,7 @@ import { ColorPicker } from './ColorPicker.jsx'
 import { NodeMenuRows } from './NodeMenuRows.jsx'
 import { NodeMenuTools } from './NodeMenuTools.jsx'
 
-function NodeMenuContent ({ projectState, clip, commands, sheets, onSelect }) {
+function NodeMenuContent ({ projectState, clip, commands, sheets, onSelect, onOpenStore }) {
   const { t } = useTranslation()
   const navigate = useNavigate()
   const audioStatus = useSelector((state) => selectAudioStatus(state, clip))
@@ -29,6 +29,7 @@ function NodeMenuContent ({ projectState, clip, commands, sheets, onSelect }) {
   const menu = {
     run: sheets.dismissAndRun,
     openPage: (path) => menu.run(() => navigate(path)),
+    openStore: (productId) => () => onOpenStore(productId),
     openSheet: (type) => () => sheets.openSheet({ type, clipId: clip.id })
   }
 

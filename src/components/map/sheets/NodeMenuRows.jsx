@@ -15,7 +15,7 @@ import { ListRow } from '#src/components/common/ListRow.jsx'
 import { paths } from '#src/paths.js'
 import { getChainStartId, indexEdges, isClipChained } from '#src/project/chain.js'
 import { hasEntitlement } from '#src/project/entitlements.js'
-import { isLayerGroupLocked } from '../clipStatus.js'
+import { useLayerLock } from '../useLayerLock.js'
 
 function ChainRows ({ projectState, clip, commands, menu }) {
   const { t } = useTranslation()
@@ -39,11 +39,11 @@ function ChainRows ({ projectState, clip, commands, menu }) {
 export function NodeMenuRows ({ projectState, clip, layerGroup, hasAudio, commands, menu }) {
   const { t } = useTranslation()
   const { id: clipId, projectId } = clip
-  const purchases = useSelector((state) => state.purchases.byProductId)
-  const areEffectsLocked = !hasEntitlement(purchases, 'effects')
-  const isLayerLocked = isLayerGroupLocked(purchases, layerGroup)
-  const effectsPath = areEffectsLocked ? paths.store({ productId: 'effects' }) : paths.effects({ projectId, clipId })
-  const recordLayerPath = isLayerLocked ? paths.store({ productId: 'unlimited_layers' }) : paths.recorder({ projectId, layerClipId: clipId })
+  const areEffectsLocked = useSelector((state) => !hasEntitlement(state.purchases.byProductId, 'effects'))
+  const isLayerCountLocked = useLayerLock()
+  const isLayerLocked = isLayerCountLocked((layerGroup?.clipIds.length ?? 1) + 1)
+  const handleEffects = areEffectsLocked ? menu.openStore('effects') : menu.openPage(paths.effects({ projectId, clipId }))
+  const handleRecordLayer = isLayerLocked ? menu.openStore('unlimited_layers') : menu.openPage(paths.recorder({ projectId, layerClipId: clipId }))
 
   return (
     <>
@@ -51,14 +51,14 @@ export function NodeMenuRows ({ projectState, clip, layerGroup, hasAudio, comman
       {layerGroup
         ? <ListRow icon={Layers} label={t('map.menu.openLayers')} value={t('common.clipCount', { count: layerGroup.clipIds.length })} onPress={menu.run(() => commands.openLayers(layerGroup.id))} />
         : <ListRow icon={Layers} label={t('map.menu.addToLayerGroup')} onPress={menu.openSheet('addToLayerGroup')} />}
-      <ListRow icon={Mic} label={t('map.menu.recordLayer')} isLocked={isLayerLocked} isDisabled={!hasAudio} onPress={menu.openPage(recordLayerPath)} />
+      <ListRow icon={Mic} label={t('map.menu.recordLayer')} isLocked={isLayerLocked} isDisabled={!hasAudio} onPress={handleRecordLayer} />
       <ListRow
         icon={SlidersHorizontal}
         label={t('map.menu.effects')}
         value={clip.effects ? t('map.menu.effectsOn') : undefined}
         isLocked={areEffectsLocked}
         isDisabled={!hasAudio}
-        onPress={menu.openPage(effectsPath)}
+        onPress={handleEffects}
       />
       <ListRow icon={Trash2} label={t('common.delete')} isDanger hasDivider={false} onPress={menu.run(() => commands.deleteClips([clipId]))} />
     </>

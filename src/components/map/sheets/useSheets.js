@@ -1,11 +1,15 @@
-// Which sheet is open over the map, and for which clip. At most one is open.
+// Which sheet is open over the map, and for which clip. At most one is open, and it closes if its clip is deleted.
 
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 
-export function useSheets () {
-  const [sheet, openSheet] = useState({ type: null })
-  // The clip stays, so that a closing sheet keeps its subject.
-  const dismissSheet = useCallback(() => openSheet(({ clipId }) => ({ type: null, clipId })), [])
+const NO_SHEET = { type: null }
+
+export function useSheets ({ clips, initialSheet = NO_SHEET }) {
+  const [sheet, openSheet] = useState(initialSheet)
+  if (sheet.clipId && !clips[sheet.clipId]) openSheet(NO_SHEET)
+
+  // `clipId` stays, so that a closing sheet keeps its subject.
+  const dismissSheet = () => openSheet(({ clipId }) => ({ type: null, clipId }))
 
   /** Returns a handler that closes the sheet and then calls `command`. */
   const dismissAndRun = (command) => (argument) => {
