@@ -6,11 +6,23 @@ const LONG_PRESS_DURATION_MS = 800
 // A finger that lifts while moving starts a fling, and Chromium spends the next tap on cancelling it.
 const REST_DURATION_MS = 150
 const DEFAULT_STEP_COUNT = 12
+const STABLE_FRAME_COUNT = 5
 
-async function getPoint (target) {
-  if (!target.boundingBox) return target
-  const { x, y, width, height } = await target.boundingBox()
-  return { x: x + width / 2, y: y + height / 2 }
+/** Runs in the page. Resolves once the element is at rest, so that a touch cannot miss it during a transition. */
+async function waitForStableCenter (element, requiredFrameCount) {
+  let center = {}
+  for (let frameCount = 0; frameCount < requiredFrameCount;) {
+    await new Promise((resolve) => globalThis.requestAnimationFrame(resolve))
+    const { x, y, width, height } = element.getBoundingClientRect()
+    const nextCenter = { x: x + width / 2, y: y + height / 2 }
+    frameCount = nextCenter.x === center.x && nextCenter.y === center.y ? frameCount + 1 : 0
+    center = nextCenter
+  }
+  return center
+}
+
+async function getCenter (target) {
+  return target.evaluate ? target.evaluate(waitForStableCenter, STABLE_FRAME_COUNT) : target
 }
 
 export async function createTouch (page) {
@@ -28,22 +40,30 @@ export async function createTouch (page) {
     if (isReleased) await release()
   }
 
+  async function drag (fromTarget, toTarget, options) {
+    const [from, to] = await Promise.all([getCenter(fromTarget), getCenter(toTarget)])
+    await moveTouches({ ...options, getPoints: (ratio) => [{ x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio }] })
+  }
+
   return {
     release,
+    getCenter,
     tap: (target) => (target.tap ? target.tap() : page.touchscreen.tap(target.x, target.y)),
     async longPress (target) {
-      await sendTouches('touchStart', [await getPoint(target)])
-      await delay(LONG_PRESS_DURATION_MS)
+      await sendTouches('touchStart', [await getCenter(target)])
+      // A timer in the page fires after the app's own, however busy the page is.
+      await page.evaluate((durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)), LONG_PRESS_DURATION_MS)
       // Chromium would follow touchEnd with a click on whatever has opened under the finger.
       await sendTouches('touchCancel', [])
     },
     // With isReleased false, the finger stays down until release().
-    async drag (fromTarget, toTarget, options) {
-      const [from, to] = await Promise.all([getPoint(fromTarget), getPoint(toTarget)])
-      await moveTouches({ ...options, getPoints: (ratio) => [{ x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio }] })
+    drag,
+    async flick (fromTarget, toTarget) {
+      await drag(fromTarget, toTarget, { stepCount: 5, isReleased: false })
+      await sendTouches('touchEnd', [])
     },
     async pinch ({ center, startDistance, endDistance, ...options }) {
-      const { x, y } = await getPoint(center)
+      const { x, y } = await getCenter(center)
       const getPoints = (ratio) => [-0.5, 0.5].map((side) => ({ x: x + side * (startDistance + (endDistance - startDistance) * ratio), y }))
       await moveTouches({ ...options, getPoints })
     }
