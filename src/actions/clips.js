@@ -54,14 +54,15 @@ export async function duplicateClip (services, { projectId, clipId, withLayers =
 }
 
 /**
- * Moves clips with the edges and groups among them. The originals are deleted
- * only after the copies are stored, so a kill leaves the clips in both projects at worst.
+ * Moves clips with the edges and groups among them, and resolves with their new ids. The originals are
+ * deleted only after the copies are stored, so a kill leaves the clips in both projects at worst.
  * The target records no undo step, which would leave the clips in neither project.
  */
 export async function moveClipsToProject (services, { projectId, clipIds, targetProjectId, signal, onProgress }) {
   const projectState = await services.library.loadProject(projectId)
   const { edges, layerGroups } = projectState
   const clips = getClips(projectState, clipIds)
-  await addCopies(services, { projectId: targetProjectId, clips, edges, layerGroups, isUndoable: false, signal, onProgress })
+  const copies = await addCopies(services, { projectId: targetProjectId, clips, edges, layerGroups, isUndoable: false, signal, onProgress })
   await services.library.commitChanges({ projectId, command: deleteUnchangedClips, parameters: { clips } })
+  return clips.map(({ id }) => copies.get(id).id)
 }

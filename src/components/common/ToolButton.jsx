@@ -11,7 +11,7 @@ import { Text } from './Text.jsx'
 import { Touchable } from './Touchable.jsx'
 
 // Five tools share a 320-point row, which limits how far their labels can grow.
-const MAX_LABEL_SCALE = 1.3
+export const MAX_LABEL_SCALE = 1.3
 
 export function ToolButton ({ icon, label, accessibilityLabel = label, isLocked = false, isDisabled = false, isSelected, style, ...touchableProps }) {
   const { t } = useTranslation()

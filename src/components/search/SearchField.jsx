@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search'
 import Star from 'lucide-react-native/icons/star'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { IconButton } from '#src/components/common/IconButton.jsx'
 import { TextField } from '#src/components/common/TextField.jsx'
@@ -10,16 +10,18 @@ import { centeredContent } from '#src/styles/layout.js'
 import { PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 
 const MAX_QUERY_LENGTH = 200
+const MIN_FULL_PLACEHOLDER_WIDTH = 360
 
 export function SearchField ({ query, isFavoritesOnly, onChange }) {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
 
   return (
     <View style={[centeredContent, styles.row]}>
       <TextField
         label={t('home.search')}
         isLabelVisible={false}
-        placeholder={t('home.searchPlaceholder')}
+        placeholder={t(width / fontScale >= MIN_FULL_PLACEHOLDER_WIDTH ? 'home.search' : 'home.searchShort')}
         variant='body'
         icon={Search}
         role='searchbox'

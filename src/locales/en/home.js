@@ -39,7 +39,7 @@ export default {
     }
   },
   search: 'Search projects and clips',
-  searchPlaceholder: 'Search names, lyrics',
+  searchShort: 'Search',
   clearSearch: 'Clear search',
   favoritesOnly: 'Favourites only',
   playClip: 'Play {{name}}',

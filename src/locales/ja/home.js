@@ -36,7 +36,7 @@ export default {
     }
   },
   search: 'プロジェクトやクリップを検索',
-  searchPlaceholder: '名前や歌詞で検索',
+  searchShort: '検索',
   clearSearch: '検索をクリア',
   favoritesOnly: 'お気に入りのみ',
   playClip: '{{name}}を再生',
