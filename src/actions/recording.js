@@ -81,17 +81,24 @@ function getLayerTarget ({ projectState, clip, purchases }) {
   return { layerClipId: clip.id, layerOffsetFrame: 0 - offsetFrame, tempo }
 }
 
+// Without its audio, a layer would be recorded over silence.
+function assertBackingIsPlayable ({ sync, audioFiles }, clip) {
+  sync.assertAudioAvailable({ projectId: clip.projectId, clipIds: [clip.id] })
+  return audioFiles.assertAudioIsIntact(clip)
+}
+
 /** Opens a take that waits for Record: a new clip, the new audio of `replaceClipId`, or a layer over `layerClipId`. */
 export async function openTake (services, { projectId: requestedProjectId, replaceClipId, layerClipId, signal }) {
   const { library, recorder, store, i18n } = services
   const projectId = requestedProjectId ?? await ensureInbox(services)
   const projectState = await library.loadProject(projectId)
-  throwIfAborted(signal)
-  const state = store.getState()
   const clipId = replaceClipId ?? layerClipId
   const clip = projectState.clips[clipId]
   if (clipId && !clip) throw new AppError('project.entityNotFound', `clip ${clipId} does not exist`)
+  if (layerClipId) await assertBackingIsPlayable(services, clip)
+  throwIfAborted(signal)
 
+  const state = store.getState()
   const layerTarget = layerClipId ? getLayerTarget({ projectState, clip, purchases: state.purchases.byProductId }) : {}
   const lastMetronome = selectProjectPreferences(state, projectId).metronome ?? getDefaultMetronome(state)
   const { bpm, beatsPerBar } = clip?.tempo ?? lastMetronome

@@ -3,8 +3,6 @@
 
 import { SAMPLE_RATE } from '#src/audio/constants.js'
 
-export const MIN_BPM = 30
-export const MAX_BPM = 300
 export const MAX_BEATS_PER_BAR = 12
 
 export const getFramesPerBeat = (bpm) => 60 * SAMPLE_RATE / bpm

@@ -122,9 +122,9 @@ export function createTakeSession ({ services, limits, queue, recordingSession, 
   async function record (backing) {
     if (capture) return
     if (storage.getFrameCount() >= limits.maxFrameCount) return refuseStart({ problem: 'lengthLimit' })
-    const permission = recordingSession.hasPermission() ? 'granted' : await recordingSession.requestPermission()
-    if (permission !== 'granted') return refuseStart({ permission })
     try {
+      const permission = recordingSession.hasPermission() ? 'granted' : await recordingSession.requestPermission()
+      if (permission !== 'granted') return await refuseStart({ permission })
       capture = createCaptureWith(backing)
       if (!await capture.start()) return await refuseStart({ permission, problem: 'storageFull' })
       setState({ status: capture.hasPunchIn ? 'countingIn' : 'recording', permission, problem: null, audio: null })

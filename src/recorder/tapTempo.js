@@ -1,6 +1,6 @@
 // Derives a tempo from the times of recent taps.
 
-import { MAX_BPM, MIN_BPM } from './beatGrid.js'
+import { MAX_BPM, MIN_BPM } from '@riffatlas/functions/shared/entities.js'
 
 const MAX_TAP_COUNT = 6
 // Slightly longer than a beat at MIN_BPM. A longer interval starts a new measurement.

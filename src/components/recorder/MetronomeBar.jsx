@@ -1,5 +1,6 @@
 // The metronome's toggle and tempo: a field, steppers and tap tempo.
 
+import { MAX_BPM, MIN_BPM } from '@riffatlas/functions/shared/entities.js'
 import Metronome from 'lucide-react-native/icons/metronome'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,7 +13,6 @@ import { Stepper } from '#src/components/common/Stepper.jsx'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { useRunAction } from '#src/hooks/useRunAction.js'
 import { useServices } from '#src/hooks/useServices.js'
-import { MAX_BPM, MIN_BPM } from '#src/recorder/beatGrid.js'
 import { addTap } from '#src/recorder/tapTempo.js'
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 

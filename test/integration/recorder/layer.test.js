@@ -160,6 +160,13 @@ test('unplugging the earphones pauses a layer and its backing', async () => {
   expect(app.services.player.getStatus()).toBe('idle')
 })
 
+test('a layer over a clip whose file is missing is refused before anything is recorded', async () => {
+  const { services, projectId, clip } = await launchWithBacking()
+  await services.audioFiles.removeAudio(clip.filePath)
+
+  await expect(openTake(services, { projectId, layerClipId: clip.id })).rejects.toMatchObject({ code: 'editor.audioMissing' })
+})
+
 test('a fourth layer needs the add-on before anything is recorded', async () => {
   const { services, projectId, clip } = await launchWithBacking()
   const otherClips = [await seedClip(services, { projectId }), await seedClip(services, { projectId })]

@@ -74,6 +74,15 @@ test('the first Quick Record asks for the microphone and then records', async ()
   expect(getTake(app).status).toBe('recording')
 })
 
+test('a permission prompt that fails leaves the take ready, with the permission to ask for', async () => {
+  const app = await launchRecorder({ state: { os: 'android', microphonePermission: 'denied' } })
+  jest.spyOn(app.device.platform.permissions, 'requestMicrophone').mockRejectedValue(new Error('E_INVALID_ACTIVITY'))
+
+  await quickRecord(app.services)
+
+  expect(getTake(app)).toMatchObject({ status: 'ready', permission: 'denied' })
+})
+
 test('Quick Record starts the microphone within the tap, before anything is awaited', async () => {
   const app = await launchRecorder()
 
