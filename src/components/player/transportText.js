@@ -22,9 +22,11 @@ export function describeTransport (t, { projectState, source, timeline, isActive
   const labels = { clip: t('player.clip'), layers: t('player.layers') }
   const label = labels[source.type] ?? describeChain(t, { timeline, segment, clip: clips[0], isActive })
   const duration = formatDuration(timeline.frameCount)
+  // No-break spaces keep the position and the duration together when the line wraps.
+  const time = isActive ? `${formatPosition(clockFrame)}\u00a0/\u00a0${duration}` : duration
   return {
     title: formatPlaybackTitle(clips),
-    detail: `${label} · ${isActive ? `${formatPosition(clockFrame)} / ${duration}` : duration}`,
+    detail: `${label} · ${time}`,
     clips
   }
 }

@@ -13,7 +13,7 @@ export default {
   repeatPosition: '({{number}}/{{total}}回目)',
   clip: 'クリップ',
   layers: 'レイヤー',
-  skippedClips_other: '「{{name}}」を含む{{count}}件をスキップしました。音声が見つからないか、破損またはダウンロード中です。',
+  skippedClips_other: '「{{name}}」をスキップしました（計{{count}}件）。音声が見つからないか、破損またはダウンロード中です。',
   errors: {
     noChain: '再生できるチェーンがありません。クリップのハンドルを別のクリップへドラッグしてつなぎましょう。',
     nothingToPlay: '再生できません。音声が見つからないか、破損またはダウンロード中です。',
