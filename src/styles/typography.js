@@ -37,8 +37,10 @@ export const textVariants = {
   timer: { fontSize: 66, lineHeight: 84, isDisplay: true, maxFontScale: 1 }
 }
 
+export const isJapaneseText = (text) => JAPANESE_PATTERN.test(text)
+
 function getFontFamily ({ text, isDisplay, isBold }) {
-  if (JAPANESE_PATTERN.test(text)) return isBold || isDisplay ? fontFamilies.japaneseBold : fontFamilies.japaneseRegular
+  if (isJapaneseText(text)) return isBold || isDisplay ? fontFamilies.japaneseBold : fontFamilies.japaneseRegular
   if (isDisplay) return fontFamilies.display
   return isBold ? fontFamilies.bold : fontFamilies.regular
 }

@@ -3,12 +3,15 @@
 import { Text as NativeText } from 'react-native'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { withOpacity } from '#src/styles/colorUtilities.js'
-import { MAX_FONT_SCALE, getTextStyle, textVariants } from '#src/styles/typography.js'
+import { MAX_FONT_SCALE, getTextStyle, isJapaneseText, textVariants } from '#src/styles/typography.js'
 
 function getOwnText (children) {
   if (Array.isArray(children)) return children.map(getOwnText).join('')
   return typeof children === 'string' ? children : ''
 }
+
+// M PLUS 1 Code draws the Latin middle dot against the next character, so Japanese text gets its own separator.
+const localizeSeparators = (children) => typeof children === 'string' && isJapaneseText(children) ? children.replaceAll(' · ', '・') : children
 
 export function Text ({ variant = 'body', color, isBold, isGlowing = false, align, style, children, ...textProps }) {
   const { colors } = useAppTheme()
@@ -28,7 +31,7 @@ export function Text ({ variant = 'body', color, isBold, isGlowing = false, alig
       style={[textStyle, { color: colors[colorName] ?? colorName, textAlign: align }, glowStyle, style]}
       {...textProps}
     >
-      {children}
+      {localizeSeparators(children)}
     </NativeText>
   )
 }

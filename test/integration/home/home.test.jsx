@@ -136,3 +136,10 @@ test('a default BPM typed in full-width digits is stored', async () => {
   fireEvent(field, 'submitEditing')
   expect(await waitUntil(() => services.database.getRecord('settings'))).toMatchObject({ defaultBpm: 97 })
 })
+
+test('a Japanese row separates its details with the Japanese middle dot', async () => {
+  const { device } = await createDeviceWithSong()
+  device.state.set({ locale: 'ja-JP' })
+  await renderApp({ device })
+  expect(await screen.findByText('2クリップ・0:02')).toBeOnTheScreen()
+})
