@@ -106,8 +106,9 @@ export function previewCommand ({ store, player, clock, generateId }, { projectI
 
 /** Flags the project's clips whose files are missing or truncated, from one directory listing. */
 export async function checkProjectAudio ({ store, audioFiles }, { projectId }) {
-  // Synchronisation downloads the file of a clip that has a remoteKey.
-  const clips = Object.values(selectProjectState(store.getState(), projectId).clips).filter(({ remoteKey }) => !remoteKey)
+  const projectState = selectProjectState(store.getState(), projectId)
+  // In a shared project, synchronisation downloads the file of a clip that has a remoteKey.
+  const clips = Object.values(projectState.clips).filter(({ remoteKey }) => !remoteKey || projectState.project.remoteId === null)
   const files = await audioFiles.listProjectAudio(projectId)
   const byteCountByFilePath = new Map(files.map(({ filePath, byteCount }) => [filePath, byteCount]))
   const filePaths = clips.filter((clip) => (byteCountByFilePath.get(clip.filePath) ?? 0) < getWavByteCount(clip)).map(({ filePath }) => filePath)

@@ -6,14 +6,13 @@ import { MAX_LAYER_COUNT } from '@riffatlas/functions/shared/entities.js'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
-import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { BottomSheet } from '#src/components/common/BottomSheet.jsx'
 import { Button } from '#src/components/common/Button.jsx'
 import { Text } from '#src/components/common/Text.jsx'
-import { isLayerGroupLocked } from '#src/components/map/clipStatus.js'
 import { ClipList } from '#src/components/map/sheets/ClipList.jsx'
+import { useLayerLock } from '#src/components/map/useLayerLock.js'
 import { formatDuration } from '#src/formatting/durations.js'
 import { paths } from '#src/paths.js'
 import { FREE_LAYER_COUNT } from '#src/project/entitlements.js'
@@ -38,7 +37,8 @@ export function AddLayerControls ({ projectState, group, onAdd }) {
   const { fontScale } = useWindowDimensions()
   const [isPickerVisible, setIsPickerVisible] = useState(false)
   const isFull = group.clipIds.length >= MAX_LAYER_COUNT
-  const isLocked = useSelector((state) => isLayerGroupLocked(state.purchases.byProductId, group)) && !isFull
+  const isLayerCountLocked = useLayerLock()
+  const isLocked = !isFull && isLayerCountLocked(group.clipIds.length + 1)
   const limits = { freeLimit: FREE_LAYER_COUNT, limit: MAX_LAYER_COUNT }
   const hint = [t('layers.dragHint'), isLocked && t('layers.lockedHint', limits), isFull && t('project.errors.layerLimit', limits)]
   const buttonProps = { isLocked, isDisabled: isFull, style: [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }] }

@@ -275,8 +275,8 @@ test('a clip that is downloading is skipped without being flagged, and joins the
   expect([frameCount, unavailableFilePaths, left[72000]]).toEqual([94560, {}, expect.closeTo(0.2, 3)])
 })
 
-test('checking a project flags only the clip whose file is missing', async () => {
-  const app = await createProjectApp({ clipOptions: LEVEL_CLIPS })
+test.each([null, 'key-from-a-backup'])('checking a local project flags only the clip whose file is missing, with remoteKey %s', async (remoteKey) => {
+  const app = await createProjectApp({ clipOptions: LEVEL_CLIPS.map((options) => ({ ...options, fields: { remoteKey } })) })
   await rm(getFilePath(app, app.clips[2]))
 
   await checkProjectAudio(app.services, { projectId: app.projectId })
