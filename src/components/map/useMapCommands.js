@@ -78,9 +78,10 @@ function createCopyCommands ({ projectId, runAction, runWithProgress, showNotice
     duplicateClip: ({ clipId, withLayers }) => addCopy(duplicateClip, { clipId, withLayers }),
     async moveClipsToProject ({ clipIds, targetProjectId }) {
       const { isSuccess, value: movedClipIds } = await runWithProgress(moveClipsToProject, { projectId, clipIds, targetProjectId })
-      const action = { labelKey: 'map.notices.openProject', path: paths.map({ projectId: targetProjectId, focusClipId: movedClipIds?.[0] }) }
-      if (isSuccess) showNotice({ messageKey: 'map.notices.moved', values: { count: clipIds.length }, action })
-      return isSuccess
+      if (!isSuccess) return false
+      const action = { labelKey: 'map.notices.openProject', path: paths.map({ projectId: targetProjectId, focusClipId: movedClipIds[0] }) }
+      showNotice({ messageKey: 'map.notices.moved', values: { count: clipIds.length }, action })
+      return true
     }
   }
 }
