@@ -1,5 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { act } from 'react'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { paths } from '#src/paths.js'
 import { createProjectApp } from '#test/integration/player/support.js'
