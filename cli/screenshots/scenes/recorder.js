@@ -1,7 +1,6 @@
 import { paths } from '#src/paths.js'
 
 const LONG_NAME = 'The long way round the harbour at midnight, second chorus v2'
-const KEYBOARD_HEIGHT_FRACTION = 0.4
 
 const getButton = async (phone, key) => phone.page.getByRole('button', { name: await phone.t(key), exact: true })
 const pressButton = async (phone, key) => (await getButton(phone, key)).click()
@@ -111,12 +110,11 @@ export const scenes = {
   },
   'recorder-re-record': (phone) => openRecorder(phone, { getTarget: (replaceClipId) => ({ replaceClipId }) }),
   'recorder-long-names': (phone) => openRecorder(phone, { projectName: LONG_NAME, clipName: LONG_NAME, getTarget: (replaceClipId) => ({ replaceClipId }) }),
-  // The preview has no keyboard, so the window is shortened by the height of one.
+  // The preview has no keyboard, so the app is shortened by the height of one.
   'recorder-bpm-keyboard': async (phone) => {
     await openRecorder(phone)
     await phone.page.getByRole('textbox', { name: await phone.t('recorder.metronome.bpm'), exact: true }).fill('97')
-    const { width, height } = phone.page.viewportSize()
-    await phone.page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) })
+    await phone.page.addStyleTag({ content: '#root { max-height: 60vh }' })
   },
   'recorder-layer-ready': openLayer,
   'recorder-layer-uncalibrated': (phone) => openLayer(phone, { earphones: 'bluetooth' }),

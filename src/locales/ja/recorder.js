@@ -79,7 +79,7 @@ export default {
     confirm: '削除して録り直す'
   },
   recovery: {
-    title_other: '未保存のテイクが{{count}}件あります',
+    title_other: '未保存のテイク {{count}}件',
     message: '{{date}} のテイク（{{duration}}）が保存されないまま残っています。「{{project}}」に保存しますか？',
     replaceMessage: '{{date}} の再録音（{{duration}}）が保存されないまま残っています。保存すると「{{project}}」の元のクリップの音声と置き換わります。',
     discardTitle: 'このテイクを削除しますか？',
