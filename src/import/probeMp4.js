@@ -1,6 +1,6 @@
 // Reads the audio track of an M4A, MP4 or QuickTime file with mediabunny.
 
-import { CustomSource, Input, MP4, QTFF } from 'mediabunny'
+import { CustomSource, Input, Logging, LogLevel, MP4, QTFF } from 'mediabunny'
 
 import { AppError } from '#src/errors.js'
 import { readTag } from './byteSource.js'
@@ -12,6 +12,9 @@ const FIRST_BOX_TYPES = ['ftyp', 'moov', 'mdat', 'wide', 'free', 'skip']
 const IMAGE_BRANDS = ['heic', 'heix', 'mif1', 'msf1', 'avif']
 const CACHE_BYTE_COUNT = 1024 * 1024
 const MAX_MISSING_SECONDS = 0.25
+
+// mediabunny warns about every codec that it cannot decode, although only FFmpeg decodes here.
+Logging.level = LogLevel.Errors
 
 export const isMp4File = (bytes) => FIRST_BOX_TYPES.includes(readTag(bytes, 4)) && !IMAGE_BRANDS.includes(readTag(bytes, 8))
 
