@@ -8,12 +8,12 @@ import { indexLastAudioOps } from './planPush.js'
 
 export const updateProject = defineCommand((draft, fields) => draft.update('project', draft.projectId, fields))
 
-/**
- * Deleting an account keeps its devices' audio. An owner's copy is otherwise deleted only when the
- * server says that the owner deleted the project, never because the server does not know it.
- */
-export const isKeptAfterRemoval = ({ role, error }) =>
-  error.code === 'account.deleted' || (role === 'owner' && error.details?.deletionReason !== 'projectDeleted')
+/** Deleting an account keeps its devices' audio. So does a server that has no record of the project, whose copy may be the last. */
+export function isKeptAfterRemoval ({ role, error: { code, details } }) {
+  if (code === 'account.deleted') return true
+  if (code === 'sync.notMember' || details.deletionReason === 'accountDeleted') return role === 'owner'
+  return details.deletionReason !== 'projectDeleted'
+}
 
 /** Makes the project a local one, with everything that the device has of it. */
 export function detachProject ({ library }, projectId) {

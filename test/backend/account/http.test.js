@@ -5,6 +5,12 @@ import { getBackend } from '../support/backend.js'
 
 const fetchInvitePage = (path, language = 'en') => fetch(`${getBackend().functionsUrl}/invite/${path}`, { headers: { 'Accept-Language': language } })
 
+const callFunction = (name, data, headers) => fetch(`${getBackend().functionsUrl}/${name}`, {
+  method: 'POST',
+  headers: { 'Content-Type': 'application/json', ...headers },
+  body: JSON.stringify({ data })
+})
+
 test('the deployed entry point exports every function', () => {
   const script = `
     const functions = await import('@riffatlas/functions')
@@ -22,12 +28,13 @@ test.each([
   ['no ID token', {}],
   ['a malformed ID token', { Authorization: 'Bearer not-a-token' }]
 ])('a call with %s is refused', async (description, headers) => {
-  const response = await fetch(`${getBackend().functionsUrl}/createInvite`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
-    body: JSON.stringify({ data: { projectId: randomUUID() } })
-  })
+  const response = await callFunction('createInvite', { projectId: randomUUID() }, headers)
   expect([response.status, (await response.json()).error.status]).toEqual([401, 'UNAUTHENTICATED'])
+})
+
+test('verifyPurchase reaches its verifier without an ID token', async () => {
+  const response = await callFunction('verifyPurchase', { os: 'android', productId: 'effects', receipt: 'token' })
+  expect((await response.json()).error.details.code).toBe('store.unavailable')
 })
 
 describe('the invite page', () => {

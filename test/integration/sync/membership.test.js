@@ -118,11 +118,22 @@ test('a project that its owner deletes on another phone is removed from this one
   expect([await owner.listClipNames(), countAudioFiles(owner)]).toEqual([{}, 0])
 })
 
-test('a project that the server has no record of stays on its owner\'s phone', async () => {
-  const { server, owner } = await createSharedProject()
+test.each(['owner', 'editor'])('a project that the server has no record of stays on the phone of its %s', async (role) => {
+  const { server, [role]: phone } = await createSharedProject()
   server.projects.clear()
-  await owner.sync()
-  expect([await owner.listClipNames(), countAudioFiles(owner), owner.getStatus()]).toEqual([{ Song: ['Verse'] }, 1, null])
+  await phone.sync()
+  expect([await phone.listClipNames(), countAudioFiles(phone), phone.getStatus()]).toEqual([{ Song: ['Verse'] }, 1, null])
+})
+
+test.each([
+  ['owner', { Song: ['Verse'] }],
+  ['editor', {}]
+])('after the owner\'s account is deleted, the phone of the %s has %j', async (role, expectedClipNames) => {
+  const { [role]: phone } = await createSharedProject()
+  const details = { code: 'sync.projectDeleted', details: { deletionReason: 'accountDeleted' } }
+  phone.interceptCall = () => { throw Object.assign(new Error('Refused'), { details }) }
+  await phone.sync()
+  expect(await phone.listClipNames()).toEqual(expectedClipNames)
 })
 
 test('a new member does not get the clips that were deleted before they joined', async () => {
