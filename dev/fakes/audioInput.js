@@ -1,6 +1,5 @@
 // Fake of react-native-audio-api's input side: AudioRecorder, AudioManager and the notification
-// managers, with the patch in patches/ applied. In Node nothing is captured until a test feeds
-// samples through `controls`.
+// managers. In Node nothing is captured until a test feeds samples through `controls`.
 import { createFakeAudioManager } from './audioManager.js'
 import { createFakeAudioNotifications } from './audioNotifications.js'
 import { startInputSource } from './audioInputSources.js'
@@ -16,7 +15,6 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
   let onError = null
   let startErrorMessage = null
   let session = null
-  const stoppedSessions = []
 
   function emitBuffer (emittingSession, samples) {
     const when = emittingSession.emittedFrameCount / SAMPLE_RATE
@@ -24,19 +22,12 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
     onAudioReady?.({ buffer: { length: samples.length, getChannelData: () => samples }, numFrames: samples.length, when })
   }
 
-  function flushStoppedSessions () {
-    for (const stoppedSession of stoppedSessions.splice(0)) {
-      if (stoppedSession.pendingCount > 0) emitBuffer(stoppedSession, stoppedSession.pending.slice(0, stoppedSession.pendingCount))
-    }
-  }
-
-  function feedSamples (samples) {
-    // Events keep their order, so an earlier session's remainder comes first.
-    flushStoppedSessions()
+  function feedSamples (inputSamples) {
     const { os, isInterrupted } = deviceState.get()
     // An interruption stops the iOS engine. On Android, losing audio focus does not affect capture.
     if (!session || session.isPaused || (os === 'ios' && isInterrupted)) return
     const currentSession = session
+    const samples = currentSession.hasStaleFormat ? inputSamples.filter((_, index) => index % 2 === 0) : inputSamples
     const { bufferLength } = callbackOptions
     for (let offset = 0; offset < samples.length;) {
       const copiedCount = Math.min(bufferLength - currentSession.pendingCount, samples.length - offset)
@@ -57,11 +48,11 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
 
   function stopSession () {
     if (!session) return
-    stoppedSessions.push(session)
     session.stopSource?.()
     session = null
-    // The remainder reaches JavaScript after the promise has resolved.
-    setTimeout(flushStoppedSessions, 0)
+    // The library unregisters both listeners, so the remainder that it emits is never delivered.
+    onAudioReady = null
+    onError = null
   }
 
   function getStartErrorMessage () {
@@ -85,6 +76,10 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
       return { status: 'success' }
     }
 
+    clearOnAudioReady () {
+      onAudioReady = null
+    }
+
     onError (callback) {
       onError = callback
     }
@@ -104,6 +99,14 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
     }
   }
 
+  // Android reopens the input without reconfiguring the converter, which changes the audio's speed.
+  subscribeToValue({
+    deviceState,
+    key: 'earphones',
+    listener: () => {
+      if (session && deviceState.get().os === 'android') session.hasStaleFormat = true
+    }
+  })
   subscribeToValue({ deviceState, key: 'microphoneSource', listener: () => session && connectSource() })
 
   return {
@@ -118,7 +121,7 @@ export function createFakeAudioInput ({ deviceState, host = {} }) {
         feedSamples(Float32Array.from({ length: Math.round(durationSeconds * SAMPLE_RATE) }, getSample))
       },
       isRecording: () => session !== null && !session.isPaused,
-      emitRecorderError: (message) => onError({ message }),
+      emitRecorderError: (message) => onError?.({ message }),
       failNextStart (message) {
         startErrorMessage = message
       },

@@ -1,54 +1,60 @@
 // Microphone capture as 48 kHz mono buffers. Owns the only AudioRecorder instance, because its
-// garbage collection would end the native session. It depends on patches/react-native-audio-api:
-// without that patch, stop() removes both listeners, along with the buffers still queued for them.
+// garbage collection would end the native session. The library's stop() unregisters both listeners,
+// which discards its partial buffer and any event that JavaScript has not handled yet.
 import { SAMPLE_RATE } from '#src/audio/constants.js'
 
 // 96 ms, and a whole number of peak bins.
 export const BUFFER_FRAME_COUNT = 4608
 
-// The final partial buffer can arrive after stop() resolves, and none is sent when it would be empty.
-const FINAL_BUFFER_TIMEOUT_MS = 50
+// 8 ms, which bounds the partial buffer that stop() discards. It divides BUFFER_FRAME_COUNT.
+const NATIVE_BUFFER_FRAME_COUNT = 384
+
+// Joins native buffers. `flush` passes on the frames that do not fill a buffer.
+function createBufferCollector (onSamples) {
+  let samples = new Float32Array(BUFFER_FRAME_COUNT)
+  let frameCount = 0
+
+  function flush () {
+    if (frameCount === 0) return
+    const collectedSamples = samples.subarray(0, frameCount)
+    samples = new Float32Array(BUFFER_FRAME_COUNT)
+    frameCount = 0
+    onSamples(collectedSamples)
+  }
+
+  function addBuffer ({ buffer, numFrames }) {
+    samples.set(buffer.getChannelData(0), frameCount)
+    frameCount += numFrames
+    if (frameCount + NATIVE_BUFFER_FRAME_COUNT > BUFFER_FRAME_COUNT) flush()
+  }
+
+  return { addBuffer, flush }
+}
 
 export function createMicrophone ({ loadAudioApi }) {
   let recorder = null
-  let latestListeners = null
-  let deliveringListeners = null
-  let finalBufferDelivery = Promise.resolve()
-  let resolveFinalBufferDelivery = () => {}
-
-  function handleAudioReady ({ buffer, numFrames, when }) {
-    // `when` restarts at 0 with each start(), so a late buffer still reaches the run that captured it.
-    if (when === 0) deliveringListeners = latestListeners
-    deliveringListeners.onSamples(buffer.getChannelData(0))
-    if (numFrames < BUFFER_FRAME_COUNT) resolveFinalBufferDelivery()
-  }
-
-  function createNativeRecorder () {
-    const { AudioRecorder } = loadAudioApi()
-    const nativeRecorder = new AudioRecorder()
-    nativeRecorder.onError(({ message }) => latestListeners.onError(new Error(message)))
-    nativeRecorder.onAudioReady({ sampleRate: SAMPLE_RATE, bufferLength: BUFFER_FRAME_COUNT, channelCount: 1 }, handleAudioReady)
-    return nativeRecorder
-  }
+  let collector = null
 
   return {
     async start ({ onSamples, onError }) {
-      recorder ??= createNativeRecorder()
-      latestListeners = { onSamples, onError }
+      recorder ??= new (loadAudioApi().AudioRecorder)()
+      collector = createBufferCollector(onSamples)
+      // First, because releasing the callback of a failed run would unregister the new error listener.
+      recorder.clearOnAudioReady()
+      recorder.onError(({ message }) => onError(new Error(message)))
+      recorder.onAudioReady({ sampleRate: SAMPLE_RATE, bufferLength: NATIVE_BUFFER_FRAME_COUNT, channelCount: 1 }, collector.addBuffer)
       const { status, message } = await recorder.start()
       if (status === 'error') throw new Error(`AudioRecorder.start() failed: ${message}`)
     },
 
-    // The result is ignored: an error status means that the recorder was idle or has become idle.
+    /** Resolves after the last call of `onSamples`. It uses no timer, since Android suspends them in the background. */
     async stop () {
-      finalBufferDelivery = new Promise((resolve) => { resolveFinalBufferDelivery = resolve })
-      await recorder?.stop()
-    },
-
-    // Separate from stop(), which must also settle while Android suspends timers in the background.
-    waitForFinalBuffer () {
-      const timer = setTimeout(resolveFinalBufferDelivery, FINAL_BUFFER_TIMEOUT_MS)
-      return finalBufferDelivery.then(() => clearTimeout(timer))
+      if (!recorder) return
+      // Any native answer reaches JavaScript behind the buffers that are already queued.
+      await loadAudioApi().AudioManager.getDevicesInfo().catch(() => {})
+      // The result is ignored: an error status means that the recorder was idle or has become idle.
+      await recorder.stop()
+      collector.flush()
     }
   }
 }

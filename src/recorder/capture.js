@@ -22,6 +22,7 @@ export function createCapture ({
   let route = null
   let bufferCount = 0
   let isRefused = false
+  let lastDelivery = Promise.resolve()
 
   // Unknown free space (-1 or a rejection) does not stop a take. A write that fails still does.
   async function isStorageFull () {
@@ -66,15 +67,32 @@ export function createCapture ({
     if (isKept) appendSamples(alignedSamples)
     else monitor.addDroppedSamples(samples)
     onProgress({ isKept })
-    // Android has no route event.
-    audioSession.refreshRoute()
     if (++bufferCount % BUFFERS_PER_STORAGE_CHECK === 0) checkStorage()
+  }
+
+  // Android has no route event, and after a device change its input can have the wrong speed until
+  // the restart. So a buffer is kept only if the devices are still those of `initialRoute`.
+  async function verifySamples ({ aligner, samples, initialRoute }) {
+    const [currentRoute] = await Promise.all([audioSession.refreshRoute().catch(() => initialRoute), lastDelivery])
+    if (currentRoute.deviceKey === initialRoute.deviceKey) handleSamples({ aligner, samples })
+    else checkRoute(currentRoute)
   }
 
   async function startMicrophone () {
     const aligner = synchronization.getAligner()
-    await microphone.start({ onSamples: (samples) => handleSamples({ aligner, samples }), onError: () => onProblem('recorderError') })
-    route = await audioSession.refreshRoute()
+    let initialRoute = null
+    function onSamples (samples) {
+      if (device.os === 'android' && initialRoute) lastDelivery = verifySamples({ aligner, samples, initialRoute }).catch(reportWriteFailure)
+      else handleSamples({ aligner, samples })
+    }
+    await microphone.start({ onSamples, onError: () => onProblem('recorderError') })
+    initialRoute = await audioSession.refreshRoute()
+    route = initialRoute
+  }
+
+  async function stopMicrophone () {
+    await microphone.stop()
+    await lastDelivery
   }
 
   return {
@@ -102,9 +120,9 @@ export function createCapture ({
       return true
     },
 
-    /** Reopens the input, with buffers sized for the current device. The notification stays, so this works in the background. */
+    /** Reopens the input with the current device's format. The notification stays, so this works in the background. */
     async restart () {
-      await microphone.stop()
+      await stopMicrophone()
       synchronization.restart(route)
       await startMicrophone()
     },
@@ -114,7 +132,7 @@ export function createCapture ({
     async stop () {
       subscriptions.forEach((unsubscribe) => unsubscribe())
       route = null
-      await microphone.stop()
+      await stopMicrophone()
       await backing?.stop()
       clickTrack.release()
       await recordingSession.end()

@@ -78,7 +78,6 @@ export function createTakeSession ({ services, limits, queue, recordingSession, 
     const stoppedCapture = capture
     capture = null
     await stoppedCapture.stop()
-    await platform.microphone.waitForFinalBuffer()
   }
 
   async function pause (problem) {

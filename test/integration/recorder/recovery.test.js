@@ -49,9 +49,9 @@ test('a kill at each storage step of record, pause, resume and save leaves every
 
   await killAtEachCall({
     async run (app) {
-      await recordPausedTake(app, { frameCount: 10000 })
+      await recordPausedTake(app, { frameCount: 9984 })
       await recordTake(app.services)
-      feedCounter(app, { startFrame: 10000, frameCount: 5000 })
+      feedCounter(app, { startFrame: 9984, frameCount: 4992 })
       await saveTake(app.services)
     },
     async verify ({ app, frameCountOnDisk }) {
@@ -61,17 +61,17 @@ test('a kill at each storage step of record, pause, resume and save leaves every
     }
   })
 
-  expect([...frameCounts]).toEqual([0, 4608, 9216, 10000, 14608, 15000])
+  expect([...frameCounts]).toEqual([0, 4608, 9216, 9984, 14592, 14976])
 }, 60000)
 
 test('a kill at each storage step of saving a recovered take leaves it exactly once', async () => {
   const killCount = await killAtEachCall({
     async arrange (app) {
-      await recordPausedTake(app, { frameCount: 5000 })
+      await recordPausedTake(app, { frameCount: 4992 })
       await app.device.relaunch()
     },
     run: saveRecoveredTakes,
-    verify: async ({ app }) => expect(await inspectAllClips(app)).toEqual([{ frameCount: 5000, firstWrongFrame: -1 }])
+    verify: async ({ app }) => expect(await inspectAllClips(app)).toEqual([{ frameCount: 4992, firstWrongFrame: -1 }])
   })
 
   expect(killCount).toBeGreaterThan(5)
@@ -82,7 +82,7 @@ test('a kill at each storage step of a trim leaves either the original or the tr
 
   await killAtEachCall({
     async arrange (app) {
-      await recordPausedTake(app, { frameCount: 5000 })
+      await recordPausedTake(app, { frameCount: 4992 })
       await prepareTakeForEditing(app.services)
       return seedAudio(app.services, { frameCount: 2000, getSample: (frame) => frame / 32767 })
     },
@@ -95,47 +95,47 @@ test('a kill at each storage step of a trim leaves either the original or the tr
     }
   })
 
-  expect([...frameCounts]).toEqual([5000, 2000])
+  expect([...frameCounts]).toEqual([4992, 2000])
 }, 60000)
 
 test('a save whose commit fails keeps the take open, and can be repeated', async () => {
   const app = await launchRecorder()
-  await recordPausedTake(app, { frameCount: 5000 })
+  await recordPausedTake(app, { frameCount: 4992 })
   app.device.failAtCall({ callNumber: 2, matches: ({ methodName }) => methodName === 'setMany' })
 
   await expect(saveTake(app.services)).rejects.toMatchObject({ code: 'project.writeFailed' })
   expect(getTake(app).status).toBe('paused')
   await saveTake(app.services)
 
-  expect(await inspectAllClips(app)).toEqual([{ frameCount: 5000, firstWrongFrame: -1 }])
+  expect(await inspectAllClips(app)).toEqual([{ frameCount: 4992, firstWrongFrame: -1 }])
 })
 
 test('recording while a recovered take is waiting loses neither, even when the app is killed again', async () => {
   const app = await launchRecorder()
-  await recordPausedTake(app, { frameCount: 5000 })
+  await recordPausedTake(app, { frameCount: 4992 })
   await app.device.relaunch()
-  await recordPausedTake(app, { frameCount: 7000 })
+  await recordPausedTake(app, { frameCount: 6912 })
 
   await app.device.relaunch()
   await saveRecoveredTakes(app)
 
-  expect(await inspectAllClips(app)).toEqual([{ frameCount: 5000, firstWrongFrame: -1 }, { frameCount: 7000, firstWrongFrame: -1 }])
+  expect(await inspectAllClips(app)).toEqual([{ frameCount: 4992, firstWrongFrame: -1 }, { frameCount: 6912, firstWrongFrame: -1 }])
 })
 
 test('a take file whose record is gone is still offered', async () => {
   const app = await launchRecorder()
-  await recordPausedTake(app, { frameCount: 5000 })
+  await recordPausedTake(app, { frameCount: 4992 })
   await app.services.database.removeRecords(await app.services.database.listKeys('take/'))
 
   await app.device.relaunch()
   await saveRecoveredTakes(app)
 
-  expect(await inspectAllClips(app)).toEqual([{ frameCount: 5000, firstWrongFrame: -1 }])
+  expect(await inspectAllClips(app)).toEqual([{ frameCount: 4992, firstWrongFrame: -1 }])
 })
 
 test('a discarded recovered take leaves no file and is not offered again', async () => {
   const app = await launchRecorder()
-  await recordPausedTake(app, { frameCount: 5000 })
+  await recordPausedTake(app, { frameCount: 4992 })
   await app.device.relaunch()
 
   await discardRecoveredTake(app.device.services, getRecoveredTakes(app)[0])

@@ -35,25 +35,25 @@ test('a take that was paused twice saves with less free space than its own size'
     await pauseTake(app.services)
     await recordTake(app.services)
   }
-  feedCounter(app, { startFrame: 192000, frameCount: 1000 })
+  feedCounter(app, { startFrame: 192000, frameCount: 768 })
   app.device.state.set({ freeByteCount: 20000 })
 
-  expect(await saveAndInspect(app)).toEqual({ frameCount: 193000, firstWrongFrame: -1 })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 192768, firstWrongFrame: -1 })
 })
 
 test('a failed append pauses the take and is retried, so that it leaves no gap', async () => {
   const app = await startQuickRecord()
   app.device.failAtCall({ callNumber: 3, matches: ({ methodName }) => methodName === 'write' })
 
-  feedCounter(app, { frameCount: 20000 })
+  feedCounter(app, { frameCount: 19968 })
 
   await waitForTake(app, { status: 'paused', problem: 'writeFailed' })
-  expect(await saveAndInspect(app)).toEqual({ frameCount: 20000, firstWrongFrame: -1 })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 19968, firstWrongFrame: -1 })
 })
 
 test('Record appends to the same file after a save that could neither commit nor move the file back', async () => {
   const app = await startQuickRecord()
-  feedCounter(app, { frameCount: 6000 })
+  feedCounter(app, { frameCount: 5760 })
   const { library, audioFiles } = app.services
   jest.spyOn(library, 'commitChanges').mockImplementationOnce(async () => {
     jest.spyOn(audioFiles, 'moveAudio').mockRejectedValueOnce(new Error('EIO'))
@@ -62,20 +62,20 @@ test('Record appends to the same file after a save that could neither commit nor
   await expect(saveTake(app.services)).rejects.toThrow('EIO')
 
   await recordTake(app.services)
-  feedCounter(app, { startFrame: 6000, frameCount: 10000 })
+  feedCounter(app, { startFrame: 5760, frameCount: 9984 })
   await waitUntil(() => app.device.listFiles().some((path) => path.startsWith('takes/')))
 
-  expect(await saveAndInspect(app)).toEqual({ frameCount: 16000, firstWrongFrame: -1 })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 15744, firstWrongFrame: -1 })
 })
 
 test('a recorder error keeps what was captured', async () => {
   const app = await startQuickRecord()
-  feedCounter(app, { frameCount: 10000 })
+  feedCounter(app, { frameCount: 9984 })
 
   getAudioControls(app).emitRecorderError('Stream closed')
 
   await waitForTake(app, { status: 'paused', problem: 'recorderError' })
-  expect(await saveAndInspect(app)).toEqual({ frameCount: 10000, firstWrongFrame: -1 })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 9984, firstWrongFrame: -1 })
 })
 
 test('a microphone that fails to start is reported, and releases the audio session', async () => {
@@ -90,17 +90,17 @@ test('a microphone that fails to start is reported, and releases the audio sessi
 
 test('a take warns before its length limit, stops exactly at it and cannot be resumed', async () => {
   const app = await launchRecorder()
-  app.services.recorder = createRecorder(app.services, { limits: { ...TAKE_LIMITS, warningFrameCount: 9000, maxFrameCount: 20000 } })
+  app.services.recorder = createRecorder(app.services, { limits: { ...TAKE_LIMITS, warningFrameCount: 9000, maxFrameCount: 19968 } })
   await quickRecord(app.services)
 
-  feedCounter(app, { frameCount: 10000 })
+  feedCounter(app, { frameCount: 9984 })
   expect(getTake(app)).toMatchObject({ status: 'recording', isNearLimit: true })
-  feedCounter(app, { startFrame: 10000, frameCount: 20000 })
+  feedCounter(app, { startFrame: 9984, frameCount: 19968 })
   await waitForTake(app, { status: 'paused' })
   await recordTake(app.services)
 
   expect(getTake(app)).toMatchObject({ status: 'paused', problem: 'lengthLimit' })
-  expect(await saveAndInspect(app)).toEqual({ frameCount: 20000, firstWrongFrame: -1 })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 19968, firstWrongFrame: -1 })
 })
 
 test('Redo take keeps nothing of the first attempt, not even its final buffer', async () => {
@@ -108,15 +108,15 @@ test('Redo take keeps nothing of the first attempt, not even its final buffer', 
   getAudioControls(app).feedTone({ durationSeconds: 1 })
 
   await redoTake(app.services)
-  feedCounter(app, { frameCount: 6000 })
+  feedCounter(app, { frameCount: 5760 })
 
-  expect(await saveAndInspect(app)).toEqual({ frameCount: 6000, firstWrongFrame: -1 })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 5760, firstWrongFrame: -1 })
   expect(app.device.listFiles().filter((path) => path.endsWith('.wav'))).toHaveLength(1)
 })
 
 test('pressing Save twice creates one clip', async () => {
   const app = await startQuickRecord()
-  feedCounter(app, { frameCount: 6000 })
+  feedCounter(app, { frameCount: 5760 })
 
   await Promise.all([saveTake(app.services), saveTake(app.services)])
 
@@ -125,7 +125,7 @@ test('pressing Save twice creates one clip', async () => {
 
 test('Discard removes the file and the record', async () => {
   const app = await startQuickRecord()
-  feedCounter(app, { frameCount: 10000 })
+  feedCounter(app, { frameCount: 9984 })
 
   await discardTake(app.services)
 
@@ -135,11 +135,11 @@ test('Discard removes the file and the record', async () => {
 
 test('a take is offered for recovery when the Recorder closes without a decision', async () => {
   const app = await startQuickRecord()
-  feedCounter(app, { frameCount: 10000 })
+  feedCounter(app, { frameCount: 9984 })
 
   await leaveRecorder(app.services)
 
-  expect(app.services.store.getState().recorder).toMatchObject({ take: null, recoveredTakes: [{ frameCount: 10000 }] })
+  expect(app.services.store.getState().recorder).toMatchObject({ take: null, recoveredTakes: [{ frameCount: 9984 }] })
 })
 
 test('markers are saved at the frames where they were added', async () => {
@@ -183,9 +183,9 @@ test('a trimmed take replaces the original, and Record appends to it', async () 
 
   await app.services.recorder.replaceTakeAudio({ audio, tempo: null, markerFrames: [], trimmedStartFrameCount: 100 })
   await recordTake(app.services)
-  feedCounter(app, { startFrame: 3000, frameCount: 5000 })
+  feedCounter(app, { startFrame: 3000, frameCount: 4992 })
 
-  expect(await saveAndInspect(app)).toEqual({ frameCount: 8000, firstWrongFrame: -1 })
+  expect(await saveAndInspect(app)).toEqual({ frameCount: 7992, firstWrongFrame: -1 })
   expect(app.device.listFiles().filter((path) => path.startsWith('takes/'))).toEqual([])
 })
 
@@ -194,7 +194,7 @@ test('a take whose project was deleted is saved to the Inbox', async () => {
   const projectId = await seedProject(app.services)
   await openTake(app.services, { projectId })
   await recordTake(app.services)
-  feedCounter(app, { frameCount: 6000 })
+  feedCounter(app, { frameCount: 5760 })
   await app.services.library.deleteProject(projectId)
 
   await saveTake(app.services)
@@ -212,12 +212,12 @@ test('Re-record replaces the audio of a clip and keeps its edge and group, as on
   const before = await services.library.loadProject(projectId)
   await openTake(services, { projectId, replaceClipId: clipIds[0] })
   await recordTake(services)
-  feedCounter(app, { frameCount: 6000 })
+  feedCounter(app, { frameCount: 5760 })
 
   await saveTake(services)
 
   const after = await services.library.loadProject(projectId)
-  expect(after.clips[clipIds[0]]).toMatchObject({ name: 'Verse', frameCount: 6000 })
+  expect(after.clips[clipIds[0]]).toMatchObject({ name: 'Verse', frameCount: 5760 })
   expect([after.edges, after.layerGroups]).toEqual([before.edges, before.layerGroups])
   await services.library.undo(projectId)
   expect((await services.library.loadProject(projectId)).clips).toEqual(before.clips)
