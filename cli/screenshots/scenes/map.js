@@ -21,8 +21,7 @@ async function openDemoMap (phone, prepareProject) {
   const demo = await phone.seedDemoProject()
   await prepareProject?.(demo)
   await phone.navigate(paths.map(demo))
-  await phone.page.getByTestId('map-canvas').waitFor()
-  await phone.page.waitForTimeout(400)
+  await phone.getCenter(phone.page.getByTestId('map-canvas'))
   return { ...demo, nodes: demo.clipIds.map((clipId) => phone.page.getByTestId(`node-${clipId}`)) }
 }
 
@@ -100,9 +99,13 @@ export const scenes = {
   'map-selection': async (phone) => {
     const { nodes } = await openNodeMenu(phone, { clipIndex: 6 })
     await tapButton(phone, 'map.menu.select')
-    await nodes[0].tap()
+    for (const index of [0, 1, 2]) await nodes[index].tap()
   },
   'map-50-clips': openLargeMap(50),
+  'map-overview-selection': async (phone) => {
+    await openLargeMap(200)(phone)
+    for (const key of ['map.tools.title', 'map.tools.selectClips', 'map.selection.selectAll']) await tapButton(phone, key)
+  },
   'map-1000-clips': openLargeMap(1000),
   'map-lyrics-empty': openLyrics,
   'map-lyrics': async (phone) => (await openLyrics(phone)).fill(LYRICS_TEXT),

@@ -8,7 +8,10 @@ export function useClipSelection ({ clips, initialClipIds = null }) {
   const selectedClipIds = useMemo(() => clipIds?.filter((clipId) => clipId in clips) ?? null, [clipIds, clips])
 
   const endSelection = () => setClipIds(null)
-  const selectAll = () => setClipIds([...new Set([...selectedClipIds, ...Object.keys(clips)])])
+  function selectAll () {
+    const oldestFirstClips = Object.values(clips).sort((first, second) => first.createdAt - second.createdAt)
+    setClipIds([...new Set([...selectedClipIds, ...oldestFirstClips.map(({ id }) => id)])])
+  }
   const toggleSelection = useCallback((clipId) => {
     setClipIds((currentIds) => currentIds.includes(clipId) ? currentIds.filter((id) => id !== clipId) : [...currentIds, clipId])
   }, [])

@@ -72,7 +72,7 @@ describe('findDragTarget', () => {
 })
 
 describe('tiles', () => {
-  const shapes = buildScene({ positions: { a: [1040, 16] } })
+  const shapes = { ...buildScene({ positions: { a: [1040, 16] } }), selectedNodes: [] }
 
   test('cover the render window', () => {
     expect(listTiles({ left: -64, top: 0, right: 448, bottom: 256, tileScale: 1 })).toEqual([{ column: -1, row: 0 }, { column: 0, row: 0 }, { column: 1, row: 0 }])
@@ -80,6 +80,10 @@ describe('tiles', () => {
 
   test('draw a node in their own coordinates', () => {
     expect(createTilePaths({ shapes, column: 1, row: 0, tileScale: 0.25 }).nodesByColor).toEqual({ teal: 'M4 4h35v20h-35Z' })
+  })
+
+  test('outline a selected node', () => {
+    expect(createTilePaths({ shapes: { ...shapes, selectedNodes: shapes.nodes }, column: 1, row: 0, tileScale: 0.25 }).selectedNodes).toBe('M4 4h35v20h-35Z')
   })
 
   test('are omitted when empty', () => {

@@ -1,16 +1,14 @@
 // A clip on the map: its card, with the touch targets for playing it and opening its menu.
 
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { Icon } from '#src/components/common/Icon.jsx'
+import { Text } from '#src/components/common/Text.jsx'
 import { Touchable } from '#src/components/common/Touchable.jsx'
 import { selectIsClipSounding } from '#src/store/playback.js'
 import { TOUCH_TARGET_SIZE } from '#src/styles/metrics.js'
 import { describeClip, selectAudioStatus } from '../clipStatus.js'
-import { HANDLE_TARGET } from '../geometry/dragTargets.js'
 import { getNodeFrameStyle, NodeCard } from './NodeCard.jsx'
 
 const NUDGE_DISTANCE = 88
@@ -21,12 +19,14 @@ const NUDGE_OFFSETS = {
   moveDown: { x: 0, y: NUDGE_DISTANCE }
 }
 
+export const listNudgeActions = (t) => Object.keys(NUDGE_OFFSETS).map((name) => ({ name, label: t(`map.nudge.${name}`) }))
+
 /**
  * `selectionNumber` counts from 1 in the order of selection, and is 0 when unselected.
  * `isMoving` hides the node while its copy is dragged; it stays mounted, because it holds the touch.
  */
 export const ClipNode = memo(function ClipNode ({
-  clip, nextClipName, isCompact, isChainStart, isSelecting, selectionNumber, isOutlined, isMoving, isDragTarget, onPress, onOpenMenu, onNudge
+  clip, nextClipName, isCompact, isChainStart, isSelecting, selectionNumber, isOutlined, isMoving, isDragTarget, nudgeActions, onPress, onOpenMenu, onNudge
 }) {
   const { t } = useTranslation()
   const audioStatus = useSelector((state) => selectAudioStatus(state, clip))
@@ -53,17 +53,14 @@ export const ClipNode = memo(function ClipNode ({
         isDisabled={isDragTarget}
         onPress={() => onPress(clip.id)}
         onLongPress={isSelecting ? undefined : handleOpenMenu}
-        accessibilityActions={Object.keys(NUDGE_OFFSETS).map((name) => ({ name, label: t(`map.nudge.${name}`) }))}
+        accessibilityActions={nudgeActions}
         onAccessibilityAction={({ nativeEvent }) => onNudge({ clip, offset: NUDGE_OFFSETS[nativeEvent.actionName] })}
         style={StyleSheet.absoluteFill}
       />
       {!isCompact && !isSelecting && (
-        <>
-          <View testID={`handle-${clip.id}`} style={styles.chainTarget} />
-          <Touchable label={t('common.menuFor', { name: clip.name })} isDisabled={isDragTarget} onPress={handleOpenMenu} style={styles.menuButton}>
-            <Icon icon={Ellipsis} size={15} color='onSurfaceVariant' />
-          </Touchable>
-        </>
+        <Touchable label={t('common.menuFor', { name: clip.name })} isDisabled={isDragTarget} onPress={handleOpenMenu} style={styles.menuButton}>
+          <Text color='onSurfaceVariant' maxFontSizeMultiplier={1} style={styles.menuGlyph}>…</Text>
+        </Touchable>
       )}
     </View>
   )
@@ -71,7 +68,6 @@ export const ClipNode = memo(function ClipNode ({
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-  chainTarget: { position: 'absolute', ...HANDLE_TARGET, pointerEvents: 'none' },
   menuButton: {
     position: 'absolute',
     right: 0,
@@ -81,6 +77,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     paddingRight: 10,
-    paddingBottom: 7
-  }
+    paddingBottom: 8
+  },
+  // A glyph instead of an icon, because each Svg is a bitmap on Android.
+  menuGlyph: { fontSize: 20, lineHeight: 24 }
 })

@@ -1,12 +1,13 @@
 // Everything that moves with the viewport, culled to the render window.
 
 import { memo, useEffect, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { indexEdges } from '#src/project/chain.js'
 import { createDragTargets } from '../geometry/dragTargets.js'
 import { intersectsRectangle } from '../geometry/rectangles.js'
 import { filterByAttachment } from '../geometry/scene.js'
-import { ClipNode } from './ClipNode.jsx'
+import { ClipNode, listNudgeActions } from './ClipNode.jsx'
 import { FocusOutline } from './FocusOutline.jsx'
 import { FrameLabel } from './FrameLabel.jsx'
 import { MovingNodes } from './MovingNodes.jsx'
@@ -29,6 +30,8 @@ function selectMountedShapes ({ shapes, renderWindow, dragTargetId }) {
 export const MapContent = memo(function MapContent ({
   projectState: { clips, edges }, scene, renderWindow, drag, session, selectedClipIds, outlinedClipId, focus, commands, onPressClip, onOpenMenu
 }) {
+  const { t } = useTranslation()
+  const nudgeActions = useMemo(() => listNudgeActions(t), [t])
   const { openLayers, togglePlaysWithChain, nudgeClip } = commands
   const { outgoingByClipId } = indexEdges(edges)
   const activeEdgeId = useSelector((state) => selectActiveEdgeId(state, outgoingByClipId))
@@ -37,10 +40,14 @@ export const MapContent = memo(function MapContent ({
   const isSelecting = selectedClipIds !== null
   const movingClipIds = useMemo(() => new Set(session?.type === 'move' ? session.clips.map(({ id }) => id) : NO_ITEMS), [session])
 
+  const selectedNodes = useMemo(() => {
+    const selectedIdSet = new Set(selectedClipIds)
+    return isOverview ? scene.nodes.filter(({ id }) => selectedIdSet.has(id)) : NO_ITEMS
+  }, [scene, selectedClipIds, isOverview])
   const tileShapes = useMemo(() => {
     const lines = movingClipIds.size > 0 ? filterByAttachment({ scene, clipIdSet: movingClipIds, isAttached: false }) : scene
-    return { edges: lines.edges, frames: lines.frames, nodes: isOverview ? scene.nodes : NO_ITEMS }
-  }, [scene, movingClipIds, isOverview])
+    return { edges: lines.edges, frames: lines.frames, nodes: isOverview ? scene.nodes : NO_ITEMS, selectedNodes }
+  }, [scene, movingClipIds, isOverview, selectedNodes])
   const dragTargetId = session?.targetId
   const nodes = useMemo(
     () => isOverview ? NO_ITEMS : selectMountedShapes({ shapes: scene.nodes, renderWindow, dragTargetId }),
@@ -79,6 +86,7 @@ export const MapContent = memo(function MapContent ({
           isOutlined={clip.id === outlinedClipId}
           isMoving={movingClipIds.has(clip.id)}
           isDragTarget={clip.id === dragTargetId}
+          nudgeActions={nudgeActions}
           onPress={onPressClip}
           onOpenMenu={onOpenMenu}
           onNudge={nudgeClip}

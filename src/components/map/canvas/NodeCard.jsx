@@ -1,4 +1,5 @@
 // A node's appearance, without behaviour: the card, its outlines, handle and START tag.
+// A zoomed-out map mounts over 100 nodes, so a card has as few views as possible.
 
 import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
@@ -10,15 +11,18 @@ import { NODE_HEIGHT, NODE_WIDTH } from '#src/project/placement.js'
 import { BORDER_WIDTH } from '#src/styles/metrics.js'
 import { HANDLE_SIZE } from '../geometry/edgeCurves.js'
 import { START_TAG_HEIGHT } from '../geometry/scene.js'
-import { CompactNodeFace, NodeFace } from './NodeFace.jsx'
+import { CompactNodeFace, FACE_PADDING, NodeFace } from './NodeFace.jsx'
+
+const OUTLINE_MARGIN = 5
 
 export function getNodeFrameStyle ({ x, y }) {
   return { position: 'absolute', left: x, top: y, width: NODE_WIDTH, height: NODE_HEIGHT }
 }
 
-export function SelectionOutline () {
+/** `parentBorderWidth` compensates for absolute offsets, which start inside the parent's border. */
+export function SelectionOutline ({ parentBorderWidth = 0 }) {
   const { colors } = useAppTheme()
-  return <View style={[styles.selectionOutline, { borderColor: colors.selected }]} />
+  return <View style={[styles.outline, { inset: -OUTLINE_MARGIN - parentBorderWidth, borderColor: colors.selected }]} />
 }
 
 function StartTag () {
@@ -36,33 +40,38 @@ export function NodeCard ({ clip, audioStatus, isCompact, isChainStart, isSoundi
   const { colors } = useAppTheme()
   const Face = isCompact ? CompactNodeFace : NodeFace
   return (
-    <View style={styles.container} aria-hidden>
-      {(selectionNumber > 0 || isOutlined) && <SelectionOutline />}
-      <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
-        <Face clip={clip} audioStatus={audioStatus} isSounding={isSounding} />
-      </View>
-      {isSounding && <View style={[styles.soundingOutline, { borderColor: colors.primary }]} />}
+    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]} aria-hidden>
+      {(selectionNumber > 0 || isOutlined) && <SelectionOutline parentBorderWidth={BORDER_WIDTH} />}
+      <Face clip={clip} audioStatus={audioStatus} isSounding={isSounding} />
+      {isSounding && <View style={[styles.outline, { inset: -BORDER_WIDTH, borderColor: colors.primary }]} />}
       {isChainStart && <StartTag />}
       {selectionNumber > 0 && (
         <View style={[styles.selectionTag, { backgroundColor: colors.selected }]}>
           <Text variant='meta' color='onSelected' isBold maxFontSizeMultiplier={1}>{selectionNumber}</Text>
         </View>
       )}
-      {!isCompact && <View style={[styles.handle, { backgroundColor: colors.surface, borderColor: colors.onSurface }]} />}
+      {!isCompact && <View testID={`handle-${clip.id}`} style={[styles.handle, { backgroundColor: colors.surface, borderColor: colors.onSurface }]} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  card: { flex: 1, borderWidth: BORDER_WIDTH },
-  soundingOutline: { ...StyleSheet.absoluteFill, borderWidth: 2 },
-  selectionOutline: { position: 'absolute', inset: -5, borderWidth: 2, pointerEvents: 'none' },
-  selectionTag: { position: 'absolute', right: -5, bottom: -5, minWidth: 24, height: 22, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
+  card: { flex: 1, justifyContent: 'space-between', paddingHorizontal: FACE_PADDING, paddingVertical: 6, borderWidth: BORDER_WIDTH, pointerEvents: 'none' },
+  outline: { position: 'absolute', borderWidth: 2 },
+  selectionTag: {
+    position: 'absolute',
+    right: -OUTLINE_MARGIN - BORDER_WIDTH,
+    bottom: -OUTLINE_MARGIN - BORDER_WIDTH,
+    minWidth: 24,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4
+  },
   startTag: {
     position: 'absolute',
-    left: 0,
-    top: -START_TAG_HEIGHT,
+    left: -BORDER_WIDTH,
+    top: -START_TAG_HEIGHT - BORDER_WIDTH,
     height: START_TAG_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,8 +80,8 @@ const styles = StyleSheet.create({
   },
   handle: {
     position: 'absolute',
-    left: NODE_WIDTH - HANDLE_SIZE / 2,
-    top: (NODE_HEIGHT - HANDLE_SIZE) / 2,
+    left: NODE_WIDTH - HANDLE_SIZE / 2 - BORDER_WIDTH,
+    top: (NODE_HEIGHT - HANDLE_SIZE) / 2 - BORDER_WIDTH,
     width: HANDLE_SIZE,
     height: HANDLE_SIZE,
     borderWidth: BORDER_WIDTH

@@ -13,12 +13,13 @@ import { formatDuration } from '#src/formatting/durations.js'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { useClipProgress } from '#src/hooks/usePlayhead.js'
 import { NODE_WIDTH } from '#src/project/placement.js'
+import { BORDER_WIDTH } from '#src/styles/metrics.js'
 
 /** A node has a fixed size on the map, so zooming enlarges its text instead of the font scale. */
 const MAX_NODE_FONT_SCALE = 1.15
 
-const PADDING = 9
-const WAVEFORM_WIDTH = NODE_WIDTH - 2 * (PADDING + 1)
+export const FACE_PADDING = 9
+const WAVEFORM_WIDTH = NODE_WIDTH - 2 * (FACE_PADDING + BORDER_WIDTH)
 const WAVEFORM_HEIGHT = 22
 
 function Waveform ({ clip, color }) {
@@ -57,7 +58,7 @@ export function NodeFace ({ clip, audioStatus, isSounding }) {
   const { clipColors } = useAppTheme()
   const badges = [clip.repeatCount > 1 && `×${clip.repeatCount}`, clip.effects && t('map.effectsBadge')].filter(Boolean)
   return (
-    <View style={styles.face}>
+    <>
       <View style={styles.row}>
         <Text variant='bodySmall' isBold color={isSounding ? 'primaryText' : 'onSurface'} numberOfLines={1} maxFontSizeMultiplier={MAX_NODE_FONT_SCALE} style={styles.name}>
           {clip.name}
@@ -76,7 +77,7 @@ export function NodeFace ({ clip, audioStatus, isSounding }) {
         <Text variant='caption' maxFontSizeMultiplier={1}>{formatDuration(clip.frameCount)}</Text>
         {badges.length > 0 && <Text variant='caption' numberOfLines={1} maxFontSizeMultiplier={1}>{badges.join(' ')}</Text>}
       </View>
-    </View>
+    </>
   )
 }
 
@@ -84,17 +85,16 @@ export function NodeFace ({ clip, audioStatus, isSounding }) {
 export function CompactNodeFace ({ clip, audioStatus, isSounding }) {
   const { clipColors } = useAppTheme()
   return (
-    <View style={styles.face}>
+    <>
       <Text isBold color={isSounding ? 'primaryText' : 'onSurface'} numberOfLines={2} maxFontSizeMultiplier={1} style={styles.compactName}>{clip.name}</Text>
       {audioStatus === 'available'
         ? <View style={[styles.colorBar, { backgroundColor: clipColors[clip.color] }]} />
         : <AudioStatus audioStatus={audioStatus} />}
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, justifyContent: 'space-between', paddingHorizontal: PADDING, paddingVertical: 6, pointerEvents: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flex: 1 },
   waveform: { width: WAVEFORM_WIDTH, height: WAVEFORM_HEIGHT },

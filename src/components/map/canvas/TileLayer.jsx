@@ -31,6 +31,7 @@ const Tile = memo(function Tile ({ shapes, column, row, tileScale, activeEdgeId 
         <EdgePaths paths={paths.edges} lineStyle={lineStyles.edge} color={colors.outline} />
         <EdgePaths paths={paths.activeEdge} lineStyle={lineStyles.edge} color={colors.primary} />
         {Object.entries(paths.nodesByColor).map(([color, path]) => <Path key={color} d={path} fill={clipColors[color]} />)}
+        {paths.selectedNodes !== '' && <Path d={paths.selectedNodes} fill='none' stroke={colors.selected} strokeWidth={2} />}
       </Svg>
     </View>
   )

@@ -7,7 +7,7 @@ import { TOUCH_TARGET_SIZE } from '#src/styles/metrics.js'
 import { containsPoint, expandRectangle } from './rectangles.js'
 
 /** A handle's touch target relative to its node. Most of it lies outside, clear of the node's body. */
-export const HANDLE_TARGET = {
+const HANDLE_TARGET = {
   left: NODE_WIDTH - 14,
   top: (NODE_HEIGHT - TOUCH_TARGET_SIZE) / 2,
   width: TOUCH_TARGET_SIZE,

@@ -38,12 +38,14 @@ export function createTilePaths ({ shapes, column, row, tileScale, activeEdgeId 
   const frames = cullShapes(shapes.frames, rectangle)
   if (nodes.length + edges.length + frames.length === 0) return null
 
+  const createOutlinePath = (outlinedShapes) => outlinedShapes.map(({ bounds }) => createRectanglePath(viewport, bounds)).join('')
   const createEdgePaths = (edgeShapes) => ({
     curves: edgeShapes.map(({ curve }) => createCurvePath(viewport, curve)).join(''),
     arrows: edgeShapes.map(({ curve }) => createArrowPath(viewport, curve)).join('')
   })
   return {
-    frames: frames.map(({ bounds }) => createRectanglePath(viewport, bounds)).join(''),
+    frames: createOutlinePath(frames),
+    selectedNodes: createOutlinePath(cullShapes(shapes.selectedNodes, rectangle)),
     edges: createEdgePaths(edges.filter(({ edge }) => edge.id !== activeEdgeId)),
     activeEdge: createEdgePaths(edges.filter(({ edge }) => edge.id === activeEdgeId)),
     nodesByColor: createNodePaths(viewport, nodes)

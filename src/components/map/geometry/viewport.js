@@ -5,7 +5,8 @@ export const MAX_SCALE = 2
 export const TILE_SIZE = 256
 
 const MIN_FULL_DETAIL_SCALE = 0.55
-const MIN_COMPACT_DETAIL_SCALE = 0.32
+// Below this, a name would be smaller than 8 points.
+const MIN_COMPACT_DETAIL_SCALE = 0.4
 const DEFAULT_MIN_SCALE = 0.25
 const PADDING = { left: 16, top: 32, right: 20, bottom: 64 }
 const OVERSCAN = 48

@@ -1,5 +1,5 @@
 // A virtualised list of clips for a sheet, with a filter once it is long.
-// An item is `{ clip, label?, ...ListRow props }`.
+// An item is `{ clip, label?, ...ListRow props }`. `getDescription(clip)` is called only for mounted rows.
 
 import Search from 'lucide-react-native/icons/search'
 import { useState } from 'react'
@@ -15,7 +15,7 @@ import { spacing } from '#src/styles/metrics.js'
 
 const MIN_FILTERED_ITEM_COUNT = 9
 
-export function ClipList ({ items, emptyMessage, onSelect }) {
+export function ClipList ({ items, getDescription, emptyMessage, onSelect }) {
   const { t } = useTranslation()
   const { clipColors } = useAppTheme()
   const [query, setQuery] = useState('')
@@ -25,6 +25,7 @@ export function ClipList ({ items, emptyMessage, onSelect }) {
   const renderItem = ({ item: { clip, label = clip.name, ...rowProps }, index }) => (
     <ListRow
       label={label}
+      description={getDescription?.(clip)}
       leading={<WaveformBars thumbnailPeaks={clip.thumbnailPeaks} width={44} height={22} color={clipColors[clip.color]} />}
       hasDivider={index < matchingItems.length - 1}
       onPress={() => onSelect(clip)}

@@ -13,19 +13,19 @@ import { useLayerLock } from '../useLayerLock.js'
 import { ClipList } from './ClipList.jsx'
 
 /** The main chain in playing order, then the other clips from the newest. */
-function listClipsInOrder (projectState) {
+function createClipItems (projectState) {
   const chainClips = getChainClipIds(projectState).map((clipId) => projectState.clips[clipId]).filter(Boolean)
   const newestFirstClips = Object.values(projectState.clips).sort((first, second) => second.createdAt - first.createdAt)
-  return [...new Set([...chainClips, ...newestFirstClips])]
+  return [...new Set([...chainClips, ...newestFirstClips])].map((clip) => ({ clip }))
 }
 
-function createClipItems (t, projectState) {
+function createClipDescriber (t, projectState) {
   const chainStartId = getChainStartId(projectState)
   const { outgoingByClipId } = indexEdges(projectState.edges)
-  return listClipsInOrder(projectState).map((clip) => {
+  return (clip) => {
     const nextClipName = projectState.clips[outgoingByClipId.get(clip.id)?.toClipId]?.name
-    return { clip, description: describeClip(t, { clip, isChainStart: clip.id === chainStartId, nextClipName }).join(' · ') }
-  })
+    return describeClip(t, { clip, isChainStart: clip.id === chainStartId, nextClipName }).join(' · ')
+  }
 }
 
 function createGroupItems (t, { clips, layerGroups }) {
@@ -39,20 +39,20 @@ function createGroupItems (t, { clips, layerGroups }) {
 export function AllClipsPicker ({ projectState, selectedClipIds, onSelect, onOpenMenu }) {
   const { t } = useTranslation()
   const selectedIdSet = new Set(selectedClipIds)
-  const items = createClipItems(t, projectState).map((item) => {
+  const items = createClipItems(projectState).map((item) => {
     if (!selectedClipIds) {
       return { ...item, trailing: <IconButton icon={Ellipsis} label={t('common.menuFor', { name: item.clip.name })} onPress={() => onOpenMenu(item.clip)} /> }
     }
     const isSelected = selectedIdSet.has(item.clip.id)
     return { ...item, role: 'checkbox', 'aria-checked': isSelected, accessory: <Icon icon={isSelected ? SquareCheck : Square} /> }
   })
-  return <ClipList items={items} onSelect={onSelect} />
+  return <ClipList items={items} getDescription={createClipDescriber(t, projectState)} onSelect={onSelect} />
 }
 
 export function ChainTargetPicker ({ projectState, clipId, onSelect }) {
   const { t } = useTranslation()
-  const items = createClipItems(t, projectState).filter(({ clip }) => clip.id !== clipId)
-  return <ClipList items={items} emptyMessage={t('map.list.noOtherClips')} onSelect={onSelect} />
+  const items = createClipItems(projectState).filter(({ clip }) => clip.id !== clipId)
+  return <ClipList items={items} getDescription={createClipDescriber(t, projectState)} emptyMessage={t('map.list.noOtherClips')} onSelect={onSelect} />
 }
 
 /** Offers each layer group, and each ungrouped clip as the start of a new group. */
@@ -63,8 +63,8 @@ export function LayerTargetPicker ({ projectState, clipId, onSelect, onOpenStore
     const isLocked = isLayerCountLocked(findLayerGroup(projectState, item.clip.id).clipIds.length + 1)
     return isLocked ? { ...item, isLocked, onPress: () => onOpenStore('unlimited_layers') } : item
   })
-  const clipItems = createClipItems(t, projectState).filter(({ clip }) => clip.id !== clipId && !findLayerGroup(projectState, clip.id))
-  return <ClipList items={[...groupItems, ...clipItems]} emptyMessage={t('map.list.noOtherClips')} onSelect={onSelect} />
+  const clipItems = createClipItems(projectState).filter(({ clip }) => clip.id !== clipId && !findLayerGroup(projectState, clip.id))
+  return <ClipList items={[...groupItems, ...clipItems]} getDescription={createClipDescriber(t, projectState)} emptyMessage={t('map.list.noOtherClips')} onSelect={onSelect} />
 }
 
 export function LayerGroupPicker ({ projectState, onSelect }) {
