@@ -69,9 +69,12 @@ export const opSchema = z.object({
 
 const pulledEntitySchema = z.object({ ...entityAddressShape, value: z.unknown() }).refine(hasValidAddress)
 
+// All that is sent of an entity that was deleted before the member joined.
+const withheldValueSchema = z.strictObject({ deletedAt: z.int().nonnegative() })
+
 /** Returns `{ entityType, entityId, value }`, or null when the entity is not valid. */
 export function parsePulledEntity (input) {
   const entity = pulledEntitySchema.safeParse(input).data
-  const value = entity && VALUE_SCHEMAS[entity.entityType].safeParse(entity.value).data
+  const value = entity && (VALUE_SCHEMAS[entity.entityType].safeParse(entity.value).data ?? withheldValueSchema.safeParse(entity.value).data)
   return value ? { ...entity, value } : null
 }

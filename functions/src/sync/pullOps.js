@@ -3,6 +3,7 @@
 // state. An idle pull reads only the project document.
 
 import { PULL_PAGE_SIZE } from '../../shared/syncLimits.js'
+import { isLive } from '../../shared/syncProtocol.js'
 import { getEntityCollection } from './entityDocuments.js'
 import { readMembership } from './projectDocuments.js'
 
@@ -14,21 +15,28 @@ async function listMembers ({ firestore, project, knownUserIds }) {
   return project.memberIds.map((userId) => ({ userId, ...project.members[userId], ...nameFields.get(userId) }))
 }
 
-async function readPage ({ projectReference, since }) {
+// A member learns nothing about what was deleted before they joined: not its name, lyrics or audio key.
+function toPulledEntity (document, joinedAt) {
+  const entity = document.data()
+  const isWithheld = !isLive(entity.value) && document.updateTime.toMillis() < joinedAt
+  return isWithheld ? { ...entity, value: { deletedAt: entity.value.deletedAt } } : entity
+}
+
+async function readPage ({ projectReference, since, joinedAt }) {
   const snapshot = await getEntityCollection(projectReference)
     .where('seq', '>', since)
     .orderBy('seq')
     .limit(PULL_PAGE_SIZE)
     .select('entityType', 'entityId', 'value', 'seq')
     .get()
-  return snapshot.docs.map((document) => document.data())
+  return snapshot.docs.map((document) => toPulledEntity(document, joinedAt))
 }
 
 export async function pullOps ({ firestore, uid }, { projectId, since, knownUserIds }) {
   const { project, projectReference } = await readMembership({ firestore, projectId, uid })
   const [members, entities] = await Promise.all([
     listMembers({ firestore, project, knownUserIds }),
-    project.seq > since ? readPage({ projectReference, since }) : []
+    project.seq > since ? readPage({ projectReference, since, joinedAt: project.members[uid].joinedAt }) : []
   ])
   return { name: project.name, members, entities, seq: entities.at(-1)?.seq ?? since, hasMore: entities.length === PULL_PAGE_SIZE }
 }

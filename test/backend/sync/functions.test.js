@@ -132,6 +132,14 @@ describe('pullOps', () => {
     expect(await countReads(server, () => call('editor', 'pullOps', { since: 3, knownUserIds: [users.owner, users.editor] }))).toBe(1)
   })
 
+  test('withholds the content of a clip that was deleted before the member joined', async () => {
+    const { call, push, reference, users } = await createProjectWithClips()
+    await push('owner', createOp('clip', CLIP_A, { deletedAt: 2000 }, { baseSeq: 3, timestamp: 2000 }))
+    await reference.update({ [`members.${users.editor}.joinedAt`]: Date.now() + 1 })
+    const { entities } = await call('editor', 'pullOps', { since: 3 })
+    expect(entities.map(({ value }) => value)).toEqual([{ deletedAt: expect.any(Number) }])
+  })
+
   test('returns the display names that the caller lacks', async () => {
     const { server, call, users } = await createRemoteProject()
     await server.firestore.collection('users').doc(users.owner).set({ displayName: '葵' })
