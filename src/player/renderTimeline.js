@@ -20,8 +20,8 @@ const SECOND_PASS_PEAK = 0.999 * MAX_SAMPLE_VALUE
 // The engine's render thread holds a raw pointer to its context, which must not be garbage-collected meanwhile.
 const renderingContexts = new Set()
 
-async function renderWindow ({ audioOutput, chunkLoader, timeline, window }) {
-  if (window.frameCount === 0) return []
+// The engine copies each decoded buffer, so those can be collected once this function has returned.
+async function createWindowContext ({ audioOutput, chunkLoader, timeline, window }) {
   const entries = await Promise.all(window.pieces.flatMap(({ chunks = [], contextFrame, startFrame }) =>
     chunks.map(async (chunk) => ({ chunk, contextOffset: contextFrame - startFrame, buffer: await chunkLoader.loadChunk(chunk) }))))
 
@@ -33,7 +33,12 @@ async function renderWindow ({ audioOutput, chunkLoader, timeline, window }) {
   const getReverbInput = () => (convolver ??= audioOutput.startConvolver({ context, channelData: getRoomImpulse(), destination })).input
   const mixer = createMixer({ audioOutput, context, destination, getReverbInput, timeline })
   for (const entry of entries) mixer.startChunk(entry)
+  return context
+}
 
+async function renderWindow ({ audioOutput, chunkLoader, timeline, window }) {
+  if (window.frameCount === 0) return []
+  const context = await createWindowContext({ audioOutput, chunkLoader, timeline, window })
   renderingContexts.add(context)
   try {
     const buffer = await context.startRendering()

@@ -62,12 +62,16 @@ export function createFakeAudioContexts ({ webAudio, isClockManual = false }) {
   }
 
   class OfflineAudioContext extends BaseAudioContext {
+    #resultBuffer
+
     constructor ({ numberOfChannels, length, sampleRate }) {
       super({ engine: createWebAudioEngine(new webAudio.OfflineAudioContext(numberOfChannels, length, sampleRate)), sampleRate })
+      // The phone allocates the whole result with the context.
+      this.#resultBuffer = new AudioBuffer({ numberOfChannels, length, sampleRate })
     }
 
     async startRendering () {
-      return toDestinationOutput(await this[ENGINE].render())
+      return toDestinationOutput(await this[ENGINE].render(), this.#resultBuffer)
     }
   }
 

@@ -48,8 +48,7 @@ function scaleBlock ({ channelData, startFrame }) {
 }
 
 // Copies a Web Audio result as the phone's destination outputs it: each block whose peak exceeds 1 is scaled down.
-export function toDestinationOutput (renderedBuffer) {
-  const buffer = new AudioBuffer(renderedBuffer)
+export function toDestinationOutput (renderedBuffer, buffer = new AudioBuffer(renderedBuffer)) {
   const channelData = listChannelData(buffer)
   channelData.forEach((samples, channel) => renderedBuffer.copyFromChannel(samples, channel))
   for (const samples of channelData) {
