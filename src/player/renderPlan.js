@@ -10,6 +10,7 @@ import { getTrackNodeCount } from './trackGraph.js'
 const EFFECT_DECAY_FRAME_COUNT = 3 * SAMPLE_RATE
 const MAX_WINDOW_FRAME_COUNT = 30 * SAMPLE_RATE
 const MIN_PIECE_FRAME_COUNT = SAMPLE_RATE / 16
+const MAX_CHUNK_FRAME_COUNT = 2 * SAMPLE_RATE
 // These bound a window's decoded audio, and keep its graph below the engine's limit on pending operations.
 const MAX_SOURCE_FRAME_COUNT = 90 * SAMPLE_RATE
 const MAX_NODE_COUNT = 280
@@ -63,6 +64,13 @@ export function planSpans ({ timeline, gain }) {
   return spans.map((span) => ({ ...span, regions: [...span.regions] }))
 }
 
+function splitChunk (chunk) {
+  return Array.from({ length: Math.ceil(chunk.frameCount / MAX_CHUNK_FRAME_COUNT) }, (_, index) => {
+    const startFrame = chunk.startFrame + index * MAX_CHUNK_FRAME_COUNT
+    return sliceRegions([chunk], { startFrame, endFrame: startFrame + MAX_CHUNK_FRAME_COUNT })[0]
+  })
+}
+
 function fitsInContext ({ pieces, timeline }) {
   const chunks = pieces.flatMap((piece) => piece.chunks ?? [])
   const sum = (values) => values.reduce((total, value) => total + value, 0)
@@ -77,7 +85,7 @@ function fitPiece ({ span, startFrame, window, timeline }) {
   let preRollFrameCount = span.type === 'effects' ? Math.min(EFFECT_DECAY_FRAME_COUNT, startFrame - span.startFrame) : 0
   while (frameCount > 0) {
     const contextFrame = window.frameCount + preRollFrameCount
-    const chunks = sliceRegions(span.regions, { startFrame: startFrame - preRollFrameCount, endFrame: startFrame + frameCount })
+    const chunks = sliceRegions(span.regions, { startFrame: startFrame - preRollFrameCount, endFrame: startFrame + frameCount }).flatMap(splitChunk)
     const piece = { type: 'mix', startFrame, frameCount, contextFrame, chunks }
     if (fitsInContext({ pieces: [...window.pieces, piece], timeline })) return piece
     if (frameCount > MIN_PIECE_FRAME_COUNT) frameCount = Math.ceil(frameCount / 2)

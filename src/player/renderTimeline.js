@@ -1,5 +1,7 @@
 // Renders a timeline to a temporary WAV file through playback's chunk loader and mixer, one bounded window at a time.
 
+import PQueue from 'p-queue'
+
 import { throwIfAborted } from '#src/audio/abort.js'
 import { MAX_SAMPLE_VALUE, SAMPLE_RATE } from '#src/audio/constants.js'
 import { interleaveToInt16 } from '#src/audio/interleave.js'
@@ -14,17 +16,14 @@ import { planWindows } from './renderPlan.js'
 const GRAPH_ATTENUATION = 2 ** -10
 // Conversion yields to the event loop after each slice.
 const SLICE_FRAME_COUNT = 2 * SAMPLE_RATE
+const CONCURRENT_LOAD_COUNT = 4
 // A second pass aims slightly below full scale, because its rounding differs from the first one's.
 const SECOND_PASS_PEAK = 0.999 * MAX_SAMPLE_VALUE
 
 // The engine's render thread holds a raw pointer to its context, which must not be garbage-collected meanwhile.
 const renderingContexts = new Set()
 
-// The engine copies each decoded buffer, so those can be collected once this function has returned.
 async function createWindowContext ({ audioOutput, chunkLoader, timeline, window }) {
-  const entries = await Promise.all(window.pieces.flatMap(({ chunks = [], contextFrame, startFrame }) =>
-    chunks.map(async (chunk) => ({ chunk, contextOffset: contextFrame - startFrame, buffer: await chunkLoader.loadChunk(chunk) }))))
-
   const context = audioOutput.createOfflineContext({ frameCount: window.frameCount })
   // For a mono file, this node mixes any stereo region down to the mean of its channels.
   const destination = audioOutput.createGain({ context, gain: GRAPH_ATTENUATION, channelCount: timeline.channels })
@@ -32,7 +31,12 @@ async function createWindowContext ({ audioOutput, chunkLoader, timeline, window
   let convolver = null
   const getReverbInput = () => (convolver ??= audioOutput.startConvolver({ context, channelData: getRoomImpulse(), destination })).input
   const mixer = createMixer({ audioOutput, context, destination, getReverbInput, timeline })
-  for (const entry of entries) mixer.startChunk(entry)
+
+  // The engine copies a buffer when its source is created, so JavaScript holds only the chunks that are loading.
+  const loadTasks = window.pieces.flatMap(({ chunks = [], contextFrame, startFrame }) => chunks.map((chunk) => async () => {
+    mixer.startChunk({ chunk, contextOffset: contextFrame - startFrame, buffer: await chunkLoader.loadChunk(chunk) })
+  }))
+  await new PQueue({ concurrency: CONCURRENT_LOAD_COUNT }).addAll(loadTasks)
   return context
 }
 
