@@ -14,7 +14,7 @@ import { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/st
 import { selectCanPaste } from './clipStatus.js'
 import { useToolRowWidth } from './useToolRowWidth.js'
 
-const MIN_LABELLED_WIDTH = 296
+const MIN_LABELLED_WIDTH = 316
 
 export function MapToolbar ({ onImport, onPlayLayers, onPaste, onRecord }) {
   const { t } = useTranslation()

@@ -37,7 +37,14 @@ export function SelectionToolbar ({ projectState, selection, commands, onOpenShe
       <View role='toolbar' style={styles.toolbar}>
         <ToolButton icon={Spline} label={t('map.selection.chain')} isDisabled={!hasSeveralClips} onPress={() => endOnSuccess(commands.chainClipsInOrder(clipIds))} style={styles.tool} />
         <ToolButton icon={Layers} label={t('map.selection.layer')} isDisabled={!hasSeveralClips} isLocked={isLayerLocked} onPress={handleLayer} style={styles.shortTool} />
-        <ToolButton icon={FolderInput} label={t('map.menu.moveToProject')} isDisabled={isEmpty} onPress={() => onOpenSheet({ type: 'moveToProject' })} style={styles.tool} />
+        <ToolButton
+          icon={FolderInput}
+          label={t('map.menu.move')}
+          accessibilityLabel={t('map.menu.moveToProject')}
+          isDisabled={isEmpty}
+          onPress={() => onOpenSheet({ type: 'moveToProject' })}
+          style={styles.shortTool}
+        />
         <ToolButton icon={Trash2} label={t('common.delete')} isDisabled={isEmpty} onPress={() => endOnSuccess(commands.deleteClips(clipIds))} style={styles.shortTool} />
       </View>
     </>
