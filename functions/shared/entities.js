@@ -24,7 +24,7 @@ const timestampSchema = z.int().nonnegative()
 const frameSchema = z.int().nonnegative()
 const gainDbSchema = z.number().min(-24).max(12)
 
-export const effectSettingsSchema = z.object({
+const effectSettingsSchema = z.object({
   hpfHz: z.int().min(20).max(1000),
   eq: z.array(z.object({
     freqHz: z.int().min(20).max(20000),
@@ -107,5 +107,3 @@ export const AUDIO_DESCRIPTOR_FIELDS = Object.keys(audioDescriptorSchema.shape)
 /** Fields that are valid only together, and so change and merge as one. */
 export const CLIP_AUDIO_FIELDS = Object.keys(clipAudioShape)
 export const LAYER_FIELDS = Object.keys(layerShape)
-
-export const DEVICE_ONLY_FIELDS = ['filePath', 'syncState', 'isInbox', 'hasDefaultName', 'updatedAt', 'remoteId']

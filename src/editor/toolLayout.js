@@ -1,6 +1,6 @@
 // The Editor's tools, and the user's order and choice of them.
 
-export const TOOL_IDS = [
+const TOOL_IDS = [
   'trim', 'cut', 'split', 'copy', 'paste', 'trimSilence', 'gain', 'fadeIn', 'fadeOut', 'normalize', 'trimToBars', 'effects'
 ]
 

@@ -2,12 +2,12 @@
 
 import { AppError } from '#src/errors.js'
 
-export const MAX_IMPORT_MINUTE_COUNT = 60
+const MAX_IMPORT_MINUTE_COUNT = 60
 // An encoder pads a recording of exactly the limit by some milliseconds.
 export const MAX_IMPORT_DURATION_MS = MAX_IMPORT_MINUTE_COUNT * 60000 + 500
 
 // The most for which FFmpeg always has a stereo downmix.
-export const MAX_IMPORT_CHANNEL_COUNT = 8
+const MAX_IMPORT_CHANNEL_COUNT = 8
 
 export const createUnsupportedError = (message) => new AppError('transfer.unsupportedFormat', message)
 export const createDamagedError = (message) => new AppError('transfer.damaged', message)

@@ -22,7 +22,7 @@ export function listClipIdsFrom (edges, firstClipId) {
 }
 
 /** Returns the first clip of the chain that contains `clipId`; in a cycle, `clipId` itself. */
-export function findChainHead (edges, clipId) {
+function findChainHead (edges, clipId) {
   const { incomingByClipId } = indexEdges(edges)
   const visitedClipIds = new Set()
   let headClipId = clipId

@@ -26,6 +26,5 @@ export const { setSyncStatus, setDownloadingClipIds, removeSyncStatus } = syncSl
 
 /** Null for a project that is not shared. */
 export const selectSyncStatus = (state, projectId) => state.sync.statuses[projectId] ?? null
-export const selectMemberCount = (state, projectId) => selectSyncStatus(state, projectId)?.members.length ?? 0
 export const selectDownloadingClipIds = (state, projectId) => state.sync.downloadingClipIds[projectId] ?? NO_CLIP_IDS
 export const selectIsClipDownloading = (state, projectId, clipId) => clipId in selectDownloadingClipIds(state, projectId)
