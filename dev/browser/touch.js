@@ -7,6 +7,7 @@ const LONG_PRESS_DURATION_MS = 800
 const REST_DURATION_MS = 150
 const DEFAULT_STEP_COUNT = 12
 const STABLE_FRAME_COUNT = 5
+const FLICK_STEP_DURATION_MS = 4
 
 /** Runs in the page. Resolves once the element is at rest, so that a touch cannot miss it during a transition. */
 async function waitForStableCenter (element, requiredFrameCount) {
@@ -25,9 +26,12 @@ async function getCenter (target) {
   return target.evaluate ? target.evaluate(waitForStableCenter, STABLE_FRAME_COUNT) : target
 }
 
+const interpolatePoint = (from, to, ratio) => ({ x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio })
+
 export async function createTouch (page) {
   const session = await page.context().newCDPSession(page)
-  const sendTouches = (type, points) => session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map(({ x, y }, id) => ({ x, y, id })) })
+  const sendTouches = (type, points, timestamp) =>
+    session.send('Input.dispatchTouchEvent', { type, timestamp, touchPoints: points.map(({ x, y }, id) => ({ x, y, id })) })
 
   async function release () {
     await delay(REST_DURATION_MS)
@@ -42,7 +46,7 @@ export async function createTouch (page) {
 
   async function drag (fromTarget, toTarget, options) {
     const [from, to] = await Promise.all([getCenter(fromTarget), getCenter(toTarget)])
-    await moveTouches({ ...options, getPoints: (ratio) => [{ x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio }] })
+    await moveTouches({ ...options, getPoints: (ratio) => [interpolatePoint(from, to, ratio)] })
   }
 
   return {
@@ -58,9 +62,14 @@ export async function createTouch (page) {
     },
     // With isReleased false, the finger stays down until release().
     drag,
-    async flick (fromTarget, toTarget) {
-      await drag(fromTarget, toTarget, { stepCount: 5, isReleased: false })
-      await sendTouches('touchEnd', [])
+    // The events carry their own timestamps, so the velocity does not depend on the machine's load.
+    async flick (from, to) {
+      const startTimeMs = Date.now()
+      const getTimestamp = (stepIndex) => (startTimeMs + stepIndex * FLICK_STEP_DURATION_MS) / 1000
+      for (let stepIndex = 0; stepIndex <= DEFAULT_STEP_COUNT; stepIndex++) {
+        await sendTouches(stepIndex === 0 ? 'touchStart' : 'touchMove', [interpolatePoint(from, to, stepIndex / DEFAULT_STEP_COUNT)], getTimestamp(stepIndex))
+      }
+      await sendTouches('touchEnd', [], getTimestamp(DEFAULT_STEP_COUNT))
     },
     async pinch ({ center, startDistance, endDistance, ...options }) {
       const { x, y } = await getCenter(center)

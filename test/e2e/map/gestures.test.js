@@ -66,6 +66,7 @@ test('a node can be dragged after Zoom to fit interrupts a flick', async () => {
   const map = await openMap(phone)
   await phone.getCenter(map.nodes[0])
   await phone.flick({ x: 100, y: 560 }, { x: 300, y: 560 })
+  await map.nodes[0].waitFor({ state: 'detached' })
   await phone.page.getByRole('button', { name: 'Zoom to fit' }).dispatchEvent('click')
   const { x, y } = await phone.getCenter(map.nodes[0])
   await phone.drag({ x, y }, { x, y: y + 100 })
