@@ -1,7 +1,9 @@
 // The message in the snackbar. A new notice replaces the current one.
 // A notice's optional `action` is `{ labelKey, path }` or `{ labelKey, undoProjectId }`.
 
-import { createSlice, nanoid } from '@reduxjs/toolkit'
+import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit'
+
+import { editCommitted, editReverted } from './history.js'
 
 const slice = createSlice({
   name: 'notices',
@@ -16,7 +18,11 @@ const slice = createSlice({
     dismissNotice (state, { payload: { id } }) {
       if (state.current?.id === id) state.current = null
     }
-  }
+  },
+  // Undo reverts the project's latest step, so a notice offers it only until the history changes.
+  extraReducers: (builder) => builder.addMatcher(isAnyOf(editCommitted, editReverted), (state, { payload: { projectId } }) => {
+    if (state.current?.action?.undoProjectId === projectId) state.current = null
+  })
 })
 
 export const { showNotice, dismissNotice } = slice.actions

@@ -119,6 +119,15 @@ describe('node menu', () => {
     await waitFor(() => expect(map.listEdges()).toEqual(['A>B']))
   })
 
+  test('the snackbar withdraws its Undo after a later change', async () => {
+    const map = await openMap()
+    await pressControls('Menu for B', 'Delete')
+    await screen.findByText('Deleted “B”.')
+    await drag({ from: [90, 80], to: [90, 180] })
+    await waitFor(() => expect(map.getClip('A').y).toBe(140))
+    expect(map.services.store.getState().notices.current).toBeNull()
+  })
+
   test('a sheet closes when a collaborator deletes its clip', async () => {
     const map = await openMap()
     await pressControls('Menu for A', 'Move to project')
