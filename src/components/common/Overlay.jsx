@@ -2,7 +2,7 @@
 // and keeps its last content, inert, for the duration of the exit animation.
 
 import { useEffect, useLayoutEffect, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { Portal, ThemeProvider } from 'react-native-paper'
 import { useSharedValue, withTiming } from 'react-native-reanimated'
 import { backPriorities, useBackHandler } from '#src/hooks/useBackHandler.js'
@@ -21,6 +21,11 @@ function MountedOverlay ({ isVisible, setIsMounted, onDismiss, content, renderSu
   useLayoutEffect(() => {
     if (isVisible) lastContentRef.current = content
   })
+
+  // A field behind the overlay would keep the keyboard and its input. This runs before the portal mounts a field with autoFocus.
+  useLayoutEffect(() => {
+    if (isVisible) Keyboard.dismiss()
+  }, [isVisible])
 
   useEffect(() => {
     progress.set(withTiming(isVisible ? 1 : 0, movementTiming))

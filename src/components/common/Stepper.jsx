@@ -34,6 +34,13 @@ export function Stepper ({ label, value, minimum, maximum, step = 1, unit, onCha
     if (clampedValue === minimum || clampedValue === maximum) setRepeatDirection(0)
   }
 
+  // On a phone, pressing another control does not blur the field, and an unmounted field receives no blur event.
+  const commitDraft = useStableCallback(() => {
+    if (draftText !== null && !isDisabled) changeValue(currentValue)
+  })
+  useEffect(() => commitDraft, [commitDraft])
+  useEffect(() => setDraftText(null), [value])
+
   const repeatStep = useStableCallback(() => changeValue(currentValue + repeatDirection * step))
 
   useEffect(() => {
@@ -57,8 +64,8 @@ export function Stepper ({ label, value, minimum, maximum, step = 1, unit, onCha
           aria-label={label}
           value={text}
           onChangeText={setDraftText}
-          onBlur={() => changeValue(currentValue)}
-          onSubmitEditing={() => changeValue(currentValue)}
+          onBlur={commitDraft}
+          onSubmitEditing={commitDraft}
           readOnly={isDisabled}
           inputMode={Number.isInteger(step) ? 'numeric' : 'decimal'}
           returnKeyType='done'

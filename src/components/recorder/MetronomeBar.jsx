@@ -22,7 +22,7 @@ const LABELLED_ROW_WIDTH = 375
 export function MetronomeBar ({ take }) {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
-  const { clock } = useServices()
+  const { clock, recorder } = useServices()
   const { width, fontScale } = useWindowDimensions()
   const runAction = useRunAction()
   const tapTimesRef = useRef([])
@@ -33,6 +33,11 @@ export function MetronomeBar ({ take }) {
     const { tapTimesMs, bpm: tappedBpm } = addTap({ tapTimesMs: tapTimesRef.current, nowMs: clock.now() })
     tapTimesRef.current = tapTimesMs
     if (tappedBpm !== null) runAction(setMetronome, { bpm: tappedBpm })
+  }
+
+  // The stepper also commits its text when the page unmounts, which can be after the take has closed.
+  function changeBpm (nextBpm) {
+    if (recorder.getSession()) runAction(setMetronome, { bpm: nextBpm })
   }
 
   const toggleProps = {
@@ -54,7 +59,7 @@ export function MetronomeBar ({ take }) {
           minimum={MIN_BPM}
           maximum={MAX_BPM}
           isDisabled={isDisabled}
-          onChange={(nextBpm) => runAction(setMetronome, { bpm: nextBpm })}
+          onChange={changeBpm}
           style={styles.stepper}
         />
         <Button isCompact label={t('recorder.metronome.tap')} accessibilityLabel={t('recorder.metronome.tapTempo')} isDisabled={isDisabled} onPress={handleTap} style={styles.tap} />

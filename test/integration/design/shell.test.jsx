@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { useState } from 'react'
+import { Keyboard } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
@@ -215,4 +216,40 @@ test('a screen reader can adjust a slider', async () => {
   await act(async () => fireEvent(screen.getByRole('adjustable', { name: 'Gain' }), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }))
 
   expect(onCommit.mock.calls).toEqual([[-0.5]])
+})
+
+test('opening a dialog dismisses the keyboard of the page behind it', async () => {
+  const { emit } = await renderShell(DraftPage)
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+
+  await emit('backPress')
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1)
+})
+
+test('a number that is typed into a stepper is committed when its page closes', async () => {
+  const onChange = jest.fn()
+  const { emit } = await renderShell(() => <Stepper label='Tempo' value={120} minimum={40} maximum={240} onChange={onChange} />)
+  fireEvent.changeText(screen.getByLabelText('Tempo'), '96')
+
+  await emit('backPress')
+
+  expect(onChange.mock.calls).toEqual([[96]])
+})
+
+test('a value that another control sets replaces the text typed into a stepper', async () => {
+  await renderShell(function TempoPage () {
+    const [bpm, setBpm] = useState(120)
+    return (
+      <>
+        <Stepper label='Tempo' value={bpm} minimum={40} maximum={240} onChange={setBpm} />
+        <Button label='Tap' onPress={() => setBpm(132)} />
+      </>
+    )
+  })
+  fireEvent.changeText(screen.getByLabelText('Tempo'), '96')
+
+  await pressButton('Tap')
+
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('132')
 })
