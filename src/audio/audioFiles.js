@@ -90,6 +90,7 @@ export function createAudioFiles ({ platform: { files }, generateId }) {
     readLevel: reader.readLevel,
     checkAudio: reader.checkAudio,
     assertAudioIsIntact: reader.assertAudioIsIntact,
+    assertHeaderIsValid: reader.assertHeaderIsValid,
     createProjectFilePath,
     createTemporaryPath,
     createWriter,

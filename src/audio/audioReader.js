@@ -23,12 +23,13 @@ function clampRange ({ audio, startFrame = 0, frameCount = audio.frameCount }) {
 export function createAudioReader ({ files, rebuildPeaks }) {
   const peaksChecksByFilePath = new Map()
 
+  const readHeader = async (filePath) => parseWavHeader(await files.readBytes({ path: filePath, position: 0, byteCount: WAV_HEADER_BYTE_COUNT }))
+
   // Resolves with the file's size (null if it is missing) and its header (null if it is invalid).
   async function inspectFile (filePath) {
     const byteCount = await files.getByteCount(filePath)
     if (byteCount === null || byteCount < WAV_HEADER_BYTE_COUNT) return { byteCount, header: null }
-    const bytes = await files.readBytes({ path: filePath, position: 0, byteCount: WAV_HEADER_BYTE_COUNT })
-    return { byteCount, header: parseWavHeader(bytes) }
+    return { byteCount, header: await readHeader(filePath) }
   }
 
   async function checkAudio (audio) {
@@ -40,6 +41,12 @@ export function createAudioReader ({ files, rebuildPeaks }) {
   async function assertAudioIsIntact (audio) {
     const status = await checkAudio(audio)
     if (status !== 'ok') throw createAudioError({ status, filePath: audio.filePath })
+  }
+
+  // One native call instead of three, for callers whose range reads detect truncation. The full check names the cause of a failure.
+  async function assertHeaderIsValid (audio) {
+    const header = await readHeader(audio.filePath).catch(() => null)
+    if (header?.channels !== audio.channels) await assertAudioIsIntact(audio)
   }
 
   async function readBase64 (range) {
@@ -103,5 +110,5 @@ export function createAudioReader ({ files, rebuildPeaks }) {
     return resamplePeaks({ values, valuesPerElement: 2, framesPerElement, startFrame: startFrame % framesPerElement, frameCount, binCount })
   }
 
-  return { inspectFile, checkAudio, assertAudioIsIntact, readBase64, readSamples, readLevel, readPeaks }
+  return { inspectFile, checkAudio, assertAudioIsIntact, assertHeaderIsValid, readBase64, readSamples, readLevel, readPeaks }
 }

@@ -84,30 +84,31 @@ export function createLayerTimeline ({ projectState, groupId, crossfadeMs = 0, s
 
 // Positions each repetition of each chained clip, overlapping its neighbours by the crossfade.
 function layOutChain ({ clips, crossfadeMs }) {
-  const occurrences = clips.flatMap((clip, chainIndex) =>
-    Array.from({ length: clip.repeatCount }, (_, repeatIndex) => ({ clip, chainIndex, repeatIndex })))
   const regions = []
   const segments = []
   let startFrame = 0
   let fadeInFrameCount = 0
-  occurrences.forEach(({ clip, chainIndex, repeatIndex }, index) => {
-    const toClip = occurrences[index + 1]?.clip
-    const crossfadeFrameCount = toClip ? getCrossfadeFrameCount({ crossfadeMs, fromClip: clip, toClip }) : 0
-    const ramps = [
-      createFadeIn({ startFrame: 0, frameCount: fadeInFrameCount, curve: 'equalPower' }),
-      createFadeOut({ startFrame: clip.frameCount - crossfadeFrameCount, frameCount: crossfadeFrameCount, curve: 'equalPower' })
-    ].filter((ramp) => ramp.frameCount > 0)
-    const endFrame = startFrame + clip.frameCount - crossfadeFrameCount
-    regions.push(createClipRegion({ clip, startFrame, ramps, crossfadeFrameCount }))
-    segments.push({ clipId: clip.id, repeatIndex, chainIndex, startFrame, endFrame })
-    startFrame = endFrame
-    fadeInFrameCount = crossfadeFrameCount
+  clips.forEach((clip, chainIndex) => {
+    for (let repeatIndex = 0; repeatIndex < clip.repeatCount; repeatIndex++) {
+      const toClip = repeatIndex + 1 < clip.repeatCount ? clip : clips[chainIndex + 1]
+      const crossfadeFrameCount = toClip ? getCrossfadeFrameCount({ crossfadeMs, fromClip: clip, toClip }) : 0
+      const fadeOutFrame = clip.frameCount - crossfadeFrameCount
+      const ramps = []
+      if (fadeInFrameCount > 0) ramps.push(createFadeIn({ startFrame: 0, frameCount: fadeInFrameCount, curve: 'equalPower' }))
+      if (crossfadeFrameCount > 0) ramps.push(createFadeOut({ startFrame: fadeOutFrame, frameCount: crossfadeFrameCount, curve: 'equalPower' }))
+      regions.push(createClipRegion({ clip, startFrame, ramps, crossfadeFrameCount }))
+      segments.push({ clipId: clip.id, repeatIndex, chainIndex, startFrame, endFrame: startFrame + fadeOutFrame })
+      startFrame += fadeOutFrame
+      fadeInFrameCount = crossfadeFrameCount
+    }
   })
   return { regions, segments }
 }
 
 // For each group that plays with the chain, its first chained clip brings in the clips that are not in the chain.
 function layOutChainLayers ({ projectState, chainClipIds, segments, unavailableFilePaths }) {
+  if (!Object.values(projectState.layerGroups).some(({ playsWithChain }) => playsWithChain)) return { regions: [], tracks: {}, skippedClipIds: [] }
+
   const chainedClipIds = new Set(chainClipIds)
   const anchorClipIdByGroupId = {}
   const regions = []
@@ -135,11 +136,24 @@ function layOutChainLayers ({ projectState, chainClipIds, segments, unavailableF
   return { regions, tracks, skippedClipIds: [...skippedClipIds] }
 }
 
+function shiftLayout ({ regions, segments }, frameCount) {
+  if (frameCount === 0) return { regions, segments }
+  return {
+    regions: regions.map((region) => shiftRegion(region, frameCount)),
+    segments: segments.map((segment) => ({ ...segment, startFrame: segment.startFrame + frameCount, endFrame: segment.endFrame + frameCount }))
+  }
+}
+
 // Without containedClipId this is the main chain; with it, the whole chain that contains that clip.
 export function createChainTimeline ({ projectState, crossfadeMs, containedClipId = null, unavailableFilePaths = {} }) {
   const chainClipIds = containedClipId === null ? getChainClipIds(projectState) : getChainClipIdsContaining(projectState, containedClipId)
-  const isAvailable = (clipId) => isAudioAvailable({ clip: projectState.clips[clipId], unavailableFilePaths })
-  const clips = chainClipIds.filter(isAvailable).map((clipId) => projectState.clips[clipId])
+  const clips = []
+  const skippedClipIds = []
+  for (const clipId of chainClipIds) {
+    const clip = projectState.clips[clipId]
+    if (isAudioAvailable({ clip, unavailableFilePaths })) clips.push(clip)
+    else skippedClipIds.push(clipId)
+  }
   const chain = layOutChain({ clips, crossfadeMs })
   const layers = layOutChainLayers({ projectState, chainClipIds, segments: chain.segments, unavailableFilePaths })
 
@@ -147,13 +161,11 @@ export function createChainTimeline ({ projectState, crossfadeMs, containedClipI
   const leadInFrameCount = layers.regions.reduce((largest, region) => Math.max(largest, -region.startFrame), 0)
   const chainFrameCount = chain.segments[chain.segments.length - 1]?.endFrame ?? 0
   const timeline = createTimeline({
-    regions: [...chain.regions, ...layers.regions].map((region) => shiftRegion(region, leadInFrameCount)),
-    tracks: { ...Object.fromEntries(clips.map((clip) => [clip.id, createTrack(clip)])), ...layers.tracks },
-    segments: chain.segments.map((segment) =>
-      ({ ...segment, startFrame: segment.startFrame + leadInFrameCount, endFrame: segment.endFrame + leadInFrameCount })),
+    ...shiftLayout({ regions: chain.regions.concat(layers.regions), segments: chain.segments }, leadInFrameCount),
+    getTrack: (clipId) => layers.tracks[clipId] ?? createTrack(projectState.clips[clipId]),
     hasHeadroom: true,
     loopRange: { startFrame: leadInFrameCount, endFrame: leadInFrameCount + chainFrameCount },
     loopCrossfadeFrameCount: clips.length > 0 ? getCrossfadeFrameCount({ crossfadeMs, fromClip: clips[clips.length - 1], toClip: clips[0] }) : 0
   })
-  return { ...timeline, skippedClipIds: [...chainClipIds.filter((clipId) => !isAvailable(clipId)), ...layers.skippedClipIds] }
+  return { ...timeline, skippedClipIds: [...skippedClipIds, ...layers.skippedClipIds] }
 }

@@ -15,11 +15,14 @@ export const createTrack = ({ gainDb, effects }) => ({
   effects: effects && !isNeutral(effects) ? effects : null
 })
 
-const normalizeRegion = (region) => ({ gain: 1, ramps: [], peakAmplitude: 0, crossfadeFrameCount: 0, ...region })
+// The fields are listed because a spread over defaults takes several times as long, once per clip of a chain.
+const normalizeRegion = ({
+  trackId, filePath, channels, sourceStartFrame, frameCount, startFrame, gain = 1, ramps = [], peakAmplitude = 0, crossfadeFrameCount = 0
+}) => ({ trackId, filePath, channels, sourceStartFrame, frameCount, startFrame, gain, ramps, peakAmplitude, crossfadeFrameCount })
 
-const hasReverb = ({ gain, effects }) => gain > 0 && effects !== null && effects.reverbMix > 0
+const hasReverb = ({ gain, effects }) => gain > 0 && effects.reverbMix > 0
 
-const hasStereoEffects = ({ effects }) => effects !== null && (effects.pan !== 0 || effects.reverbMix > 0)
+const hasStereoEffects = ({ effects }) => effects.pan !== 0 || effects.reverbMix > 0
 
 const getLargestValue = (values) => values.reduce((largest, value) => Math.max(largest, value), 0)
 
@@ -30,9 +33,11 @@ const createLoop = ({ startFrame = 0, endFrame, crossfadeFrameCount }) => ({
   crossfadeFrameCount: Math.min(crossfadeFrameCount, Math.floor((endFrame - startFrame) / 2))
 })
 
+// Tracks are given by trackId, or through getTrack, which spares a long chain an intermediate object.
 export function createTimeline ({
   regions: givenRegions,
   tracks: givenTracks = {},
+  getTrack = (trackId) => givenTracks[trackId] ?? UNITY_TRACK,
   segments = [],
   frameCount = getLargestValue(givenRegions.map(getRegionEndFrame)),
   channels,
@@ -45,11 +50,16 @@ export function createTimeline ({
     .map(normalizeRegion)
     .sort((first, second) => first.startFrame - second.startFrame)
   const tracks = {}
-  for (const { trackId } of regions) tracks[trackId] = givenTracks[trackId] ?? UNITY_TRACK
+  const effectRegions = []
+  for (const region of regions) {
+    const track = getTrack(region.trackId)
+    tracks[region.trackId] = track
+    if (track.effects !== null) effectRegions.push(region)
+  }
 
-  const isStereo = regions.some((region) => region.channels === 2) || Object.values(tracks).some(hasStereoEffects)
+  const isStereo = regions.some((region) => region.channels === 2) || effectRegions.some(({ trackId }) => hasStereoEffects(tracks[trackId]))
   const reverbEndFrame = getLargestValue(
-    regions.filter(({ trackId }) => hasReverb(tracks[trackId])).map((region) => getRegionEndFrame(region) + REVERB_FRAME_COUNT)
+    effectRegions.filter(({ trackId }) => hasReverb(tracks[trackId])).map((region) => getRegionEndFrame(region) + REVERB_FRAME_COUNT)
   )
 
   return {

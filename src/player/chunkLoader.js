@@ -15,7 +15,7 @@ export function createChunkLoader ({ audioOutput, audioFiles }) {
   // A file with a damaged header can still be read by range, and would play as noise.
   function checkHeader (chunk) {
     if (!headerChecksByFilePath.has(chunk.filePath)) {
-      headerChecksByFilePath.set(chunk.filePath, audioFiles.assertAudioIsIntact(getChunkAudio(chunk)))
+      headerChecksByFilePath.set(chunk.filePath, audioFiles.assertHeaderIsValid(getChunkAudio(chunk)))
     }
     return headerChecksByFilePath.get(chunk.filePath)
   }

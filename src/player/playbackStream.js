@@ -34,6 +34,7 @@ export function startPlaybackStream ({
   let finishedWindowCount = 0
   let isLastWindowScheduled = false
   let isStopped = false
+  let outputOpening = null
   let refill = Promise.resolve()
 
   const getContextFrame = () => audioOutput.getCurrentFrame(output.context)
@@ -99,6 +100,7 @@ export function startPlaybackStream ({
     while (needsWindow()) {
       const window = getPlaybackWindow({ timeline, isLooping, startFrame: scheduledEndFrame, windowIndex: windowCount })
       const buffers = await Promise.all(window.chunks.map(loadAvailableChunk))
+      await outputOpening
       if (!isStopped) scheduleWindow({ window, buffers })
     }
   }
@@ -138,8 +140,11 @@ export function startPlaybackStream ({
     mixer?.updateTracks(nextTimeline)
   }
 
-  enqueue(openOutput)
-  requestRefill()
+  // The first window loads while the audio hardware starts.
+  enqueue(() => {
+    outputOpening = openOutput()
+    return Promise.all([outputOpening, fillWindows()])
+  })
 
   return {
     hasStarted: () => windowCount > 0,

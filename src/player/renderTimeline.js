@@ -40,13 +40,12 @@ async function createWindowContext ({ audioOutput, chunkLoader, timeline, window
   return context
 }
 
-async function renderWindow ({ audioOutput, chunkLoader, timeline, window }) {
-  if (window.frameCount === 0) return []
-  const context = await createWindowContext({ audioOutput, chunkLoader, timeline, window })
+async function renderContext ({ context, channels }) {
+  if (context === null) return []
   renderingContexts.add(context)
   try {
     const buffer = await context.startRendering()
-    return Array.from({ length: timeline.channels }, (_, channel) => buffer.getChannelData(channel))
+    return Array.from({ length: channels }, (_, channel) => buffer.getChannelData(channel))
   } finally {
     renderingContexts.delete(context)
   }
@@ -96,8 +95,10 @@ async function writeTimeline ({ audioOutput, audioFiles, timeline, gain, writer,
   let previousWindow = { pieces: [] }
   for (const window of planWindows({ timeline, gain })) {
     throwIfAborted(signal)
+    // Loading comes first: between slices of conversion it would finish late, and leave the render nothing to overlap with.
+    const context = window.frameCount === 0 ? null : await createWindowContext({ audioOutput, chunkLoader, timeline, window })
     // Both settle before a failure is reported, so that no write outlives the file's removal.
-    const [renderResult, writeResult] = await Promise.allSettled([renderWindow({ audioOutput, chunkLoader, timeline, window }), writeWindow(previousWindow)])
+    const [renderResult, writeResult] = await Promise.allSettled([renderContext({ context, channels: timeline.channels }), writeWindow(previousWindow)])
     if (writeResult.status === 'rejected') throw writeResult.reason
     if (renderResult.status === 'rejected') throw renderResult.reason
     previousWindow = { pieces: window.pieces, channelData: renderResult.value }
