@@ -27,7 +27,7 @@ async function openDemoMap (phone, prepareProject) {
 
 async function openNodeMenu (phone, { clipIndex = 1, prepareProject } = {}) {
   const demo = await openDemoMap(phone, prepareProject)
-  await demo.nodes[clipIndex].locator('..').getByRole('button').last().dispatchEvent('click')
+  await demo.nodes[clipIndex].locator('xpath=following-sibling::*[1]').dispatchEvent('click')
   return demo
 }
 

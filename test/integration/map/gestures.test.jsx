@@ -9,7 +9,7 @@ test('a dragged node stays under the finger through a remote move', async () => 
   const map = await openMap()
   const gesture = await startDrag({ from: [90, 80], to: [120, 280] })
   await map.commitRemotely(moveClips, { positions: [{ clipId: map.clipIds.A, x: 500, y: 500 }] })
-  expect(screen.getByTestId(`moving-node-${map.clipIds.A}`)).toHaveStyle({ left: 20, top: 40 })
+  expect(screen.getByTestId(`moving-node-${map.clipIds.A}`, { includeHiddenElements: true })).toHaveStyle({ left: 20, top: 40 })
   await gesture.release()
   await waitFor(() => expect(map.getClip('A')).toMatchObject({ x: 50, y: 240 }))
 })
@@ -25,7 +25,7 @@ test('a drag moves the rest of a group when a collaborator deletes one member', 
 test('a cancelled drag moves nothing', async () => {
   const map = await openMap()
   await (await startDrag({ from: [90, 80], to: [120, 280] })).cancel()
-  await waitFor(() => expect(screen.queryByTestId(`moving-node-${map.clipIds.A}`)).toBeNull())
+  await waitFor(() => expect(screen.queryByTestId(`moving-node-${map.clipIds.A}`, { includeHiddenElements: true })).toBeNull())
   expect(map.getClip('A')).toMatchObject({ x: 20, y: 40 })
 })
 

@@ -87,6 +87,7 @@ export const MapContent = memo(function MapContent ({
           isMoving={movingClipIds.has(clip.id)}
           isDragTarget={clip.id === dragTargetId}
           nudgeActions={nudgeActions}
+          t={t}
           onPress={onPressClip}
           onOpenMenu={onOpenMenu}
           onNudge={nudgeClip}

@@ -3,16 +3,18 @@
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
+import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { selectIsClipSounding } from '#src/store/playback.js'
 import { selectAudioStatus } from '../clipStatus.js'
-import { getNodeFrameStyle, NodeCard } from './NodeCard.jsx'
+import { getNodeCardStyle, NodeCardContent } from './NodeCard.jsx'
 
 function MovingNode ({ clip, isCompact, isChainStart }) {
+  const { colors } = useAppTheme()
   const audioStatus = useSelector((state) => selectAudioStatus(state, clip))
   const isSounding = useSelector((state) => selectIsClipSounding(state, clip.id))
   return (
-    <View testID={`moving-node-${clip.id}`} style={getNodeFrameStyle(clip)}>
-      <NodeCard clip={clip} audioStatus={audioStatus} isCompact={isCompact} isChainStart={isChainStart} isSounding={isSounding} isOutlined />
+    <View testID={`moving-node-${clip.id}`} style={getNodeCardStyle({ clip, colors })} aria-hidden>
+      <NodeCardContent clip={clip} audioStatus={audioStatus} isCompact={isCompact} isChainStart={isChainStart} isSounding={isSounding} isOutlined />
     </View>
   )
 }

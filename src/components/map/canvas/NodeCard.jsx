@@ -1,5 +1,5 @@
-// A node's appearance, without behaviour: the card, its outlines, handle and START tag.
-// A zoomed-out map mounts over 100 nodes, so a card has as few views as possible.
+// A node's appearance, without behaviour: the card's style, its outlines, handle and START tag.
+// A zoomed-out map mounts over 100 nodes, so the caller's own view is the card.
 
 import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
@@ -19,6 +19,10 @@ export function getNodeFrameStyle ({ x, y }) {
   return { position: 'absolute', left: x, top: y, width: NODE_WIDTH, height: NODE_HEIGHT }
 }
 
+export function getNodeCardStyle ({ clip, colors }) {
+  return [styles.card, getNodeFrameStyle(clip), { backgroundColor: colors.surface, borderColor: colors.outline }]
+}
+
 /** `parentBorderWidth` compensates for absolute offsets, which start inside the parent's border. */
 export function SelectionOutline ({ parentBorderWidth = 0 }) {
   const { colors } = useAppTheme()
@@ -36,11 +40,11 @@ function StartTag () {
   )
 }
 
-export function NodeCard ({ clip, audioStatus, isCompact, isChainStart, isSounding, selectionNumber = 0, isOutlined }) {
+export function NodeCardContent ({ clip, audioStatus, isCompact, isChainStart, isSounding, selectionNumber = 0, isOutlined }) {
   const { colors } = useAppTheme()
   const Face = isCompact ? CompactNodeFace : NodeFace
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]} aria-hidden>
+    <>
       {(selectionNumber > 0 || isOutlined) && <SelectionOutline parentBorderWidth={BORDER_WIDTH} />}
       <Face clip={clip} audioStatus={audioStatus} isSounding={isSounding} />
       {isSounding && <View style={[styles.outline, { inset: -BORDER_WIDTH, borderColor: colors.primary }]} />}
@@ -51,12 +55,12 @@ export function NodeCard ({ clip, audioStatus, isCompact, isChainStart, isSoundi
         </View>
       )}
       {!isCompact && <View testID={`handle-${clip.id}`} style={[styles.handle, { backgroundColor: colors.surface, borderColor: colors.onSurface }]} />}
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between', paddingHorizontal: FACE_PADDING, paddingVertical: 6, borderWidth: BORDER_WIDTH, pointerEvents: 'none' },
+  card: { justifyContent: 'space-between', paddingHorizontal: FACE_PADDING, paddingVertical: 6, borderWidth: BORDER_WIDTH },
   outline: { position: 'absolute', borderWidth: 2 },
   selectionTag: {
     position: 'absolute',

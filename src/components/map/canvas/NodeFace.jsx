@@ -41,6 +41,12 @@ function PlayedWaveform ({ clip }) {
   )
 }
 
+function ClipWaveform ({ clip, isSounding }) {
+  const { clipColors } = useAppTheme()
+  const waveform = <Waveform clip={clip} color={clipColors[clip.color]} />
+  return isSounding ? <View style={styles.waveform}>{waveform}<PlayedWaveform clip={clip} /></View> : waveform
+}
+
 function AudioStatus ({ audioStatus }) {
   const { t } = useTranslation()
   const isDownloading = audioStatus === 'downloading'
@@ -53,30 +59,31 @@ function AudioStatus ({ audioStatus }) {
   )
 }
 
-export function NodeFace ({ clip, audioStatus, isSounding }) {
+function Badges ({ clip }) {
   const { t } = useTranslation()
-  const { clipColors } = useAppTheme()
   const badges = [clip.repeatCount > 1 && `×${clip.repeatCount}`, clip.effects && t('map.effectsBadge')].filter(Boolean)
+  return <Text variant='caption' numberOfLines={1} maxFontSizeMultiplier={1}>{badges.join(' ')}</Text>
+}
+
+/** The name and the duration get a row view only when they share their line. */
+export function NodeFace ({ clip, audioStatus, isSounding }) {
+  const name = (
+    <Text variant='bodySmall' isBold color={isSounding ? 'primaryText' : 'onSurface'} numberOfLines={1} maxFontSizeMultiplier={MAX_NODE_FONT_SCALE} style={clip.isFavorite && styles.name}>
+      {clip.name}
+    </Text>
+  )
+  const duration = <Text variant='caption' maxFontSizeMultiplier={1}>{formatDuration(clip.frameCount)}</Text>
   return (
     <>
-      <View style={styles.row}>
-        <Text variant='bodySmall' isBold color={isSounding ? 'primaryText' : 'onSurface'} numberOfLines={1} maxFontSizeMultiplier={MAX_NODE_FONT_SCALE} style={styles.name}>
-          {clip.name}
-        </Text>
-        {clip.isFavorite && <Icon icon={Star} size={11} color='onSurfaceVariant' isFilled />}
-      </View>
+      {clip.isFavorite
+        ? <View style={styles.row}>{name}<Icon icon={Star} size={11} color='onSurfaceVariant' isFilled /></View>
+        : name}
       {audioStatus === 'available'
-        ? (
-          <View style={styles.waveform}>
-            <Waveform clip={clip} color={clipColors[clip.color]} />
-            {isSounding && <PlayedWaveform clip={clip} />}
-          </View>
-          )
+        ? <ClipWaveform clip={clip} isSounding={isSounding} />
         : <AudioStatus audioStatus={audioStatus} />}
-      <View style={styles.footer}>
-        <Text variant='caption' maxFontSizeMultiplier={1}>{formatDuration(clip.frameCount)}</Text>
-        {badges.length > 0 && <Text variant='caption' numberOfLines={1} maxFontSizeMultiplier={1}>{badges.join(' ')}</Text>}
-      </View>
+      {clip.repeatCount > 1 || clip.effects
+        ? <View style={styles.footer}>{duration}<Badges clip={clip} /></View>
+        : duration}
     </>
   )
 }
