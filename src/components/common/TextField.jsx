@@ -1,7 +1,7 @@
 // A labelled text input with its hint or error below it.
 
 import { useState } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { BORDER_WIDTH, TOUCH_TARGET_SIZE, spacing } from '#src/styles/metrics.js'
 import { MAX_FONT_SCALE, getInputTextStyle, textVariants } from '#src/styles/typography.js'
@@ -9,13 +9,14 @@ import { assertLabel } from './controlAccessibility.js'
 import { FieldError } from './FieldError.jsx'
 import { Icon } from './Icon.jsx'
 import { Text } from './Text.jsx'
+import { ThemedTextInput } from './ThemedTextInput.jsx'
 
 export function TextField ({
   label, isLabelVisible = true, value, placeholder, error, hint, icon, trailing, variant = 'bodyLarge',
   onFocus, onBlur, inputStyle, style, ...inputProps
 }) {
   assertLabel('TextField', label)
-  const { colors, dark } = useAppTheme()
+  const { colors } = useAppTheme()
   const [isFocused, setIsFocused] = useState(false)
   const validBorderColor = isFocused ? colors.onSurface : colors.outline
 
@@ -34,14 +35,11 @@ export function TextField ({
       {isLabelVisible && <Text variant='label'>{label}</Text>}
       <View style={[styles.box, { borderColor: error ? colors.error : validBorderColor, backgroundColor: colors.surface }]}>
         {icon ? <Icon icon={icon} size={18} color='onSurfaceVariant' style={styles.icon} /> : null}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
+        <ThemedTextInput
+          label={label}
+          error={error}
           value={value}
           placeholder={placeholder}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
-          keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={textVariants[variant].maxFontScale ?? MAX_FONT_SCALE}
           onFocus={handleFocus}
           onBlur={handleBlur}

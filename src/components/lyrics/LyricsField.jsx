@@ -1,16 +1,17 @@
 // A text input that fills the page and scrolls by itself, so the cursor stays above the keyboard.
 
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { FieldError } from '#src/components/common/FieldError.jsx'
 import { Text } from '#src/components/common/Text.jsx'
+import { ThemedTextInput } from '#src/components/common/ThemedTextInput.jsx'
 import { useAppTheme } from '#src/hooks/useAppTheme.js'
 import { BORDER_WIDTH, MAX_CONTENT_WIDTH, PAGE_MARGIN, spacing } from '#src/styles/metrics.js'
 import { getTextStyle, MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE } from '#src/styles/typography.js'
 
 export function LyricsField ({ value, error, ...inputProps }) {
   const { t } = useTranslation()
-  const { colors, dark } = useAppTheme()
+  const { colors } = useAppTheme()
   const label = t('map.lyrics.label')
   const placeholder = t('map.lyrics.placeholder')
   const colorStyle = { color: colors.onSurface, backgroundColor: colors.surface, borderColor: error ? colors.error : colors.outline }
@@ -18,14 +19,11 @@ export function LyricsField ({ value, error, ...inputProps }) {
   return (
     <View style={styles.field}>
       <Text variant='label' maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>{label}</Text>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
+      <ThemedTextInput
+        label={label}
+        error={error}
         value={value}
         placeholder={placeholder}
-        placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
-        keyboardAppearance={dark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         multiline
         autoCorrect={false}
