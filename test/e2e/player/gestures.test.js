@@ -55,7 +55,7 @@ test('a tap on the seek bar plays the chain from there, and playback refills unt
 
   await phone.tap(await getPoint(phone.page.getByRole('slider', { name: 'Playback position' }), 0.8))
 
-  await phone.page.getByText(/^Chain 2 of 2 · 0:1[6-9]/).waitFor()
+  await phone.page.getByText('Chain 2 of 2 · 0:19 / 0:20').waitFor()
   await phone.page.getByRole('button', { name: 'Play chain' }).waitFor()
   expect(await phone.evaluate(({ services }) => services.store.getState().playback.status)).toBe('idle')
 })
